@@ -1,0 +1,15 @@
+/** Creates a single-event emitter. `subscribe` returns the function that unsubscribes. */
+export const createEmitter = () => {
+  const listeners = new Set();
+  return {
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: (...args) => {
+      [...listeners].forEach(listener => listener(...args));
+    },
+  };
+};
