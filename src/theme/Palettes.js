@@ -1,0 +1,47 @@
+const LIGHT_PALETTE = {
+  isDark: false,
+  panel: '#FFFFFF',
+  page: '#F9FAFB',
+  well: '#F3F4F6',
+  rule: '#E0E0E0',
+  ink: '#1A1A1A',
+  muted: '#666D7A',
+  edge: '#858C99',
+  good: '#2E7D32',
+  goodTint: '#E8F5E8',
+  danger: '#C62828',
+  dangerTint: '#FEF2F2',
+  caution: '#856404',
+  cautionTint: '#FFF3CD',
+  info: '#1565C0',
+  infoTint: '#E3F2FD',
+  switchTrack: '#1A1A1A87',
+  scriptBackground: '#FFFFFF',
+  dialogBackdrop: '#00000080',
+  sheetBackdrop: '#00000073',
+};
+
+const DARK_PALETTE = {
+  ...LIGHT_PALETTE,
+  isDark: true,
+  panel: '#1A2027',
+  page: '#0F1419',
+  well: '#262E37',
+  rule: '#2F3843',
+  ink: '#F1F5F9',
+  muted: '#9CA3AF',
+  edge: '#737D8A',
+  good: '#81C784',
+  goodTint: '#16301D',
+  danger: '#F87171',
+  dangerTint: '#3A1A1C',
+  caution: '#FCD34D',
+  cautionTint: '#362B0C',
+  info: '#64B5F6',
+  infoTint: '#122A40',
+  switchTrack: '#F1F5F987',
+  // Pure black, because a beam splitter reflects any grey into the camera.
+  scriptBackground: '#000000',
+};
+
+export const PALETTES = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
