@@ -1,8 +1,4 @@
-const IRREGULAR_WHITESPACE = /[^\S ]\s*| \s+/g;
-
-/** Trims `text` and replaces each run of white space with one space. */
-export const collapseWhitespace = text =>
-  text.trim().replace(IRREGULAR_WHITESPACE, ' ');
+import { collapseWhitespace } from '../utils/whitespace.js';
 
 /** Creates the collector that turns a parser's output into `ParsedScript.text` and `.blocks`. */
 export const createBlockBuilder = () => {

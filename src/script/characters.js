@@ -44,3 +44,7 @@ export const classifyCodePoint = codePoint => {
   }
   return characterClassCache[codePoint];
 };
+
+/** Returns whether the first character of `text` is a kana or a kanji. */
+export const isKanaOrKanji = text =>
+  classifyCodePoint(text.codePointAt(0)) === CHARACTER_CLASS.KANA_OR_KANJI;

@@ -1,47 +1,45 @@
 import { BLOCK_KIND } from '../constants/script.js';
-import { countWords, findFirstTokenFrom } from './tokens.js';
+import { countWords, findBlockOfToken, findFirstTokenFrom } from './tokens.js';
 
 const MAX_HEADING_LABEL_WORDS = 24;
 const MAX_PARAGRAPH_LABEL_WORDS = 8;
 
-const buildEntry = (parsedScript, blockIndex) => {
+/** Returns the first words of the block that starts with the token at `tokenIndex`. */
+export const getBlockLabel = (parsedScript, tokenIndex) => {
   const { text, blocks, tokens } = parsedScript;
+  const blockIndex = findBlockOfToken(parsedScript, tokenIndex);
   const blockStart = blocks.starts[blockIndex];
   const blockEnd = blocks.ends[blockIndex];
-  const isHeading = blocks.kinds[blockIndex] === BLOCK_KIND.HEADING;
-  const maxWords = isHeading
-    ? MAX_HEADING_LABEL_WORDS
-    : MAX_PARAGRAPH_LABEL_WORDS;
-  const isInBlock = index =>
-    index < tokens.count && tokens.starts[index] < blockEnd;
+  const blockEndToken = findFirstTokenFrom(parsedScript, blockEnd);
+  const maxWords =
+    blocks.kinds[blockIndex] === BLOCK_KIND.HEADING
+      ? MAX_HEADING_LABEL_WORDS
+      : MAX_PARAGRAPH_LABEL_WORDS;
 
-  const tokenIndex = findFirstTokenFrom(parsedScript, blockStart);
-  if (!isInBlock(tokenIndex)) {
-    return null;
+  for (let endToken = tokenIndex; endToken < blockEndToken; endToken += 1) {
+    if (countWords(parsedScript, tokenIndex, endToken) >= maxWords) {
+      return `${text.slice(blockStart, tokens.ends[endToken - 1])}…`;
+    }
   }
-  let endToken = tokenIndex;
-  while (
-    isInBlock(endToken) &&
-    countWords(parsedScript, tokenIndex, endToken) < maxWords
-  ) {
-    endToken += 1;
-  }
-  const label = isInBlock(endToken)
-    ? `${text.slice(blockStart, tokens.ends[endToken - 1])}…`
-    : text.slice(blockStart, blockEnd);
-  return {
-    tokenIndex,
-    label,
-    level: isHeading ? blocks.levels[blockIndex] : 1,
-  };
+  return text.slice(blockStart, blockEnd);
 };
 
 const buildEntries = (parsedScript, isListed) => {
+  const { blocks, tokens } = parsedScript;
   const entries = [];
-  for (let index = 0; index < parsedScript.blocks.count; index += 1) {
-    const entry = isListed(index) && buildEntry(parsedScript, index);
-    if (entry) {
-      entries.push(entry);
+  for (let index = 0; index < blocks.count; index += 1) {
+    if (!isListed(index)) {
+      continue;
+    }
+    const tokenIndex = findFirstTokenFrom(parsedScript, blocks.starts[index]);
+    const hasTokens = tokens.starts[tokenIndex] < blocks.ends[index];
+    if (hasTokens) {
+      const isHeading = blocks.kinds[index] === BLOCK_KIND.HEADING;
+      entries.push({
+        tokenIndex,
+        label: getBlockLabel(parsedScript, tokenIndex),
+        level: isHeading ? blocks.levels[index] : 1,
+      });
     }
   }
   return entries;
