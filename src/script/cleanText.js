@@ -14,13 +14,17 @@ const EXCESS_COMBINING_MARKS = /(\p{M}{30})\p{M}+/gu;
 const POSSIBLE_COMBINING_MARKS =
   /[^\s!-\u02ff\u3041-\u3096\u30a0-\u9fff\uac00-\ud7a3]{31,}/g;
 
-/** Returns `text` in NFC, with line feeds as its only line breaks and no invisible characters. */
-export const cleanText = text =>
+/** Returns `text` with line feeds as its only line breaks and no invisible characters. */
+export const normalizeControlCharacters = text =>
   text
     .replace(LINE_BREAK, '\n')
     .replace(PARAGRAPH_BREAK, '\n\n')
     .replace(CONTROL_CHARACTERS, '')
-    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(INVISIBLE_CHARACTERS, '');
+
+/** Returns `text` in the form in which it is stored: control characters normalized, in NFC. */
+export const cleanText = text =>
+  normalizeControlCharacters(text)
     .replace(POSSIBLE_COMBINING_MARKS, run =>
       run.replace(EXCESS_COMBINING_MARKS, '$1'),
     )

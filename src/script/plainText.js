@@ -1,13 +1,27 @@
 import { BLOCK_KIND } from '../constants/script.js';
+import { joinWrappedLines } from './hardWrap.js';
 
-/** Adds the lines of a .txt `body` to `builder` as paragraphs. */
+/** Adds the paragraphs of a .txt `body` to `builder`. No character is read as markup. */
 export const parsePlainText = (body, builder) => {
-  let sourceOffset = 0;
-  for (const text of body.split('\n')) {
-    if (text.trim() === '') {
-      builder.addGap();
+  let paragraphLines = [];
+
+  const closeParagraph = () => {
+    for (const { text, sourceOffset } of joinWrappedLines(paragraphLines)) {
+      builder.addBlock({ text, sourceOffset, kind: BLOCK_KIND.PARAGRAPH });
     }
-    builder.addBlock({ text, sourceOffset, kind: BLOCK_KIND.PARAGRAPH });
-    sourceOffset += text.length + 1;
+    builder.addGap();
+    paragraphLines = [];
+  };
+
+  let sourceOffset = 0;
+  for (const sourceText of body.split('\n')) {
+    const text = sourceText.trim();
+    if (text !== '') {
+      paragraphLines.push({ text, sourceText, sourceOffset });
+    } else if (paragraphLines.length > 0) {
+      closeParagraph();
+    }
+    sourceOffset += sourceText.length + 1;
   }
+  closeParagraph();
 };

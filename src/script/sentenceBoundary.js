@@ -12,11 +12,17 @@ const NUMBER_ABBREVIATION =
   /(?:^|[^\p{L}\p{N}])(?:no|nos|núm|art|cap|ch|fig|p|pp|pág|vol|tel|jan|feb|mar|apr|aug|sep|sept|oct|nov|dec)\.$/iu;
 // "J." and "U.S.", but not the pronoun in "So did I."
 const INITIALS = /(?:^|[^\p{L}\p{N}])(?!I\.$)(?:\p{Lu}\.)+$/u;
+// These occur both inside a sentence and at its end.
+const AMBIGUOUS_END = /(?:\.\.|…|\b(?:etc|inc|ltd|jr|uu|[ap]\.m)\.)$/i;
 
 const LOWER_CASE_START = /^[^\p{L}\p{N}]*\p{Ll}(?!\p{Lu})/u;
 const DIGIT_START = /^\d/;
 // The quotative particle continues the sentence: 「行こう。」と言った。
 const JAPANESE_QUOTATIVE_START = /^[とっ]/;
+
+/** Returns whether the first word of `text` is in lower case; "iPhone" is not. */
+export const startsInLowerCase = text =>
+  LOWER_CASE_START.test(text.slice(0, CONTEXT_LENGTH));
 
 /** Returns whether a sentence ends between `precedingText` and `followingText`. */
 export const isSentenceBoundary = (precedingText, followingText) => {
@@ -29,18 +35,18 @@ export const isSentenceBoundary = (precedingText, followingText) => {
   }
 
   const before = precedingText.slice(Math.max(0, end - CONTEXT_LENGTH), end);
-  const after = followingText.slice(0, CONTEXT_LENGTH);
   if (end < precedingText.length) {
     return !(
-      LOWER_CASE_START.test(after) || JAPANESE_QUOTATIVE_START.test(after)
+      startsInLowerCase(followingText) ||
+      JAPANESE_QUOTATIVE_START.test(followingText)
     );
   }
-  if (/(?:\.\.|…|\betc\.|\b[ap]\.m\.)$/i.test(before)) {
-    return !LOWER_CASE_START.test(after);
+  if (AMBIGUOUS_END.test(before)) {
+    return !startsInLowerCase(followingText);
   }
   return !(
     ABBREVIATION.test(before) ||
     INITIALS.test(before) ||
-    (DIGIT_START.test(after) && NUMBER_ABBREVIATION.test(before))
+    (DIGIT_START.test(followingText) && NUMBER_ABBREVIATION.test(before))
   );
 };
