@@ -1,5 +1,9 @@
 import { createEmitter } from '../utils/emitter.js';
-import { isSessionActive, reduceSession } from './sessionReducer.js';
+import {
+  isSessionActive,
+  isSessionReading,
+  reduceSession,
+} from './sessionReducer.js';
 
 const COUNTDOWN_TICK_MS = 1000;
 
@@ -117,9 +121,7 @@ export const createPlaybackController = (
 
   // A change of mode, model or language repeats the countdown only if reading had not begun.
   const getRestartCountdown = () =>
-    ['listening', 'running'].includes(session.state)
-      ? 0
-      : options.countdownSeconds;
+    isSessionReading(session) ? 0 : options.countdownSeconds;
 
   const handleInterruption = () => {
     // The permission dialog reports the app as being in the background.

@@ -15,6 +15,10 @@ export const createSession = ({ scriptId, cursorToken, speedWpm }) => ({
 
 export const isSessionActive = session => ACTIVE_STATES.includes(session.state);
 
+/** Returns whether the reader is reading, as opposed to waiting for a model or countdown. */
+export const isSessionReading = ({ state }) =>
+  state === 'listening' || state === 'running';
+
 export const reduceSession = (session, action) => {
   switch (action.type) {
     case 'loadStarted':

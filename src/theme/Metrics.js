@@ -40,3 +40,6 @@ export const HEADER_HEIGHT = 56;
 
 /** Lists and forms are centred at this width on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 680;
+
+/** Screen widths: below `narrow` labels are shortened, and from `wide` each bar is one row. */
+export const BREAKPOINT = { narrow: 375, wide: 560 };

@@ -1,0 +1,57 @@
+import { StyleSheet } from 'react-native';
+import { ICON_SIZE, RADIUS, SPACING } from '../../theme/Metrics.js';
+import { usePalette } from '../../theme/PaletteContext.js';
+import { AppText } from './AppText.js';
+import { Touchable } from './Touchable.js';
+
+const LABEL_COLORS = { ink: 'panel', danger: 'panel', well: 'ink' };
+
+/**
+ * A filled button.
+ * @param {'ink' | 'danger' | 'well'} props.variant The palette role of the fill.
+ * @param {boolean} props.isMain Whether this is the screen's main action.
+ */
+export const ActionButton = ({
+  label,
+  icon: Icon,
+  variant = 'ink',
+  isMain = false,
+  style,
+  ...touchableProps
+}) => {
+  const palette = usePalette();
+  const labelColor = LABEL_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      style={[
+        styles.button,
+        isMain && styles.main,
+        { backgroundColor: palette[variant] },
+        style,
+      ]}
+      {...touchableProps}
+    >
+      {Icon && <Icon size={ICON_SIZE.tile} color={palette[labelColor]} />}
+      <AppText
+        variant={isMain ? 'cardTitle' : 'label'}
+        color={labelColor}
+        isCentered
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+  main: { paddingVertical: SPACING.md, borderRadius: RADIUS.mainAction },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,61 @@
+import { ScrollView, View } from 'react-native';
+import { createStylesHook } from '../../theme/createStylesHook.js';
+import { ICON_SIZE, SPACING } from '../../theme/Metrics.js';
+import { usePalette } from '../../theme/PaletteContext.js';
+import { AppText } from './AppText.js';
+import { useContentPadding } from './useContentPadding.js';
+
+const CIRCLE_SIZE = 90;
+const MAX_WIDTH = 420;
+
+/** A centred icon, title and message. `children` are the buttons. */
+export const EmptyState = ({ icon: Icon, title, message, children }) => {
+  const styles = useStyles();
+  const palette = usePalette();
+  const padding = useContentPadding(SPACING.listEnd, MAX_WIDTH);
+
+  return (
+    <ScrollView contentContainerStyle={[styles.content, padding]}>
+      <View style={styles.circle}>
+        <Icon
+          size={ICON_SIZE.emptyState}
+          strokeWidth={1.4}
+          color={palette.panel}
+        />
+      </View>
+      <AppText role="heading" variant="headline" isCentered>
+        {title}
+      </AppText>
+      <AppText color="muted" isCentered>
+        {message}
+      </AppText>
+      <View style={styles.buttons}>{children}</View>
+    </ScrollView>
+  );
+};
+
+const useStyles = createStylesHook(palette => ({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xxl,
+  },
+  circle: {
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
+    marginBottom: SPACING.sm,
+    borderRadius: CIRCLE_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.ink,
+  },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.lg,
+  },
+}));

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { Countdown } from '../../components/Prompter/Countdown.js';
+import { ReadingGuide } from '../../components/Prompter/ReadingGuide.js';
+import { ScriptText } from '../../components/Prompter/ScriptText.js';
+import { useScriptGestures } from '../../hooks/useScriptGestures.js';
+import { useSessionValue } from '../../hooks/useSessionValue.js';
+import { useVisibleScript } from '../../hooks/useVisibleScript.js';
+
+// A component of its own, so that scrolling renders nothing above it.
+const VisibleScript = ({ prompter, liveFontSize }) => {
+  const visibleScript = useVisibleScript(prompter);
+  return (
+    <>
+      <ReadingGuide geometry={visibleScript.geometry} />
+      <ScriptText
+        {...visibleScript}
+        scrollY={prompter.scroll.scrollY}
+        liveFontSize={liveFontSize}
+      />
+    </>
+  );
+};
+
+/** Everything that is read through a rig's glass, and so flips: script, guide and countdown. */
+export const ScriptPane = ({ prompter, onTap }) => {
+  const { playback, scroll, geometry, saveFontSize } = prompter;
+  const { gesture, liveFontSize } = useScriptGestures({
+    scroll,
+    geometry,
+    saveFontSize,
+    onTap,
+  });
+  const countdownSeconds = useSessionValue(playback, session =>
+    session.state === 'countingDown' ? session.countdownSeconds : null,
+  );
+  const flip = {
+    transform: [
+      { scaleX: geometry.isMirrored ? -1 : 1 },
+      { scaleY: geometry.isFlipped ? -1 : 1 },
+    ],
+  };
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="script-pane"
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, styles.pane]}
+      >
+        <View style={[styles.content, flip]}>
+          <VisibleScript prompter={prompter} liveFontSize={liveFontSize} />
+          {countdownSeconds !== null && (
+            <Countdown seconds={countdownSeconds} />
+          )}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({
+  pane: { overflow: 'hidden' },
+  content: { flex: 1, pointerEvents: 'none' },
+});

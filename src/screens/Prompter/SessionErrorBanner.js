@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ErrorBanner } from '../../components/common/ErrorBanner.js';
+import { useContentPadding } from '../../components/common/useContentPadding.js';
+import { useErrorReport } from '../../context/ErrorReportContext.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { useSettings } from '../../context/SettingsContext.js';
+import { useSessionValue } from '../../hooks/useSessionValue.js';
+import { SPACING } from '../../theme/Metrics.js';
+
+/** Explains why Voice mode stopped, with a button for the fix where there is one. */
+export const SessionErrorBanner = ({ playback }) => {
+  const { t } = useTranslation();
+  const { microphone } = useServices();
+  const { settings, updateSettings } = useSettings();
+  const { reportFailure } = useErrorReport();
+  const padding = useContentPadding(SPACING.md);
+  const errorCode = useSessionValue(playback, session => session.errorCode);
+
+  const openSystemSettings = () =>
+    microphone.openSystemSettings().then(reportFailure);
+  const retryWithFastModel = () => {
+    updateSettings({ model: 'fast' });
+    playback.updateOptions({ model: 'fast' });
+    playback.startPlayback();
+  };
+
+  const getBannerProps = () => {
+    if (errorCode === 'no_mic_permission') {
+      return {
+        code: errorCode,
+        action: {
+          label: t('prompter.openSystemSettings'),
+          onPress: openSystemSettings,
+        },
+      };
+    }
+    if (errorCode === 'model_load' && settings.model === 'accurate') {
+      return {
+        code: 'accurate_model_load',
+        action: {
+          label: t('prompter.useFastModel'),
+          onPress: retryWithFastModel,
+        },
+      };
+    }
+    return { code: errorCode };
+  };
+
+  return (
+    errorCode && (
+      <View style={padding}>
+        <ErrorBanner {...getBannerProps()} />
+      </View>
+    )
+  );
+};
