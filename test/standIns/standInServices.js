@@ -48,6 +48,7 @@ export const createStandInServices = ({
   const { useKeyEventListener, pressKey } = createKeyboardStandIn();
   const calls = createEmitter();
   let clipboardText = null;
+  let systemColorScheme = null;
 
   const services = {
     ...createLibraryServices({
@@ -71,6 +72,11 @@ export const createStandInServices = ({
     }),
     keyboard: { useKeyEventListener },
     incomingFiles: createIncomingFileService({ linking }),
+    systemAppearance: {
+      setColorScheme: scheme => {
+        systemColorScheme = scheme;
+      },
+    },
     locale: { getPreferredLanguages: () => preferredLanguages },
   };
 
@@ -109,6 +115,7 @@ export const createStandInServices = ({
     },
     pressKey,
     isScreenKeptAwake: wakeLock.isHeld,
+    getSystemColorScheme: () => systemColorScheme,
   };
 
   return { services, controls };
