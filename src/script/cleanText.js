@@ -1,8 +1,8 @@
 // Word writes a manual line break as U+000B, and macOS text fields write U+2028.
 const LINE_BREAK = /\r{1,2}\n|[\r\v\u0085\u2028]/g;
 const PARAGRAPH_BREAK = /[\f\u2029]/g;
-// Control characters except tab and line feed.
-const CONTROL_CHARACTERS = /[^\t\n -~\u00a0-\uffff]+/g;
+// Control characters except tab and line feed, with the rest of a terminal colour code.
+const CONTROL_CHARACTERS = /[^\t\n -~\u00a0-\uffff]+(?:\[[\d;]*m)?/g;
 // Soft hyphens, zero-width spaces, direction marks and byte order marks.
 const INVISIBLE_CHARACTERS =
   /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]+/g;

@@ -2,6 +2,8 @@ import { isKanaOrKanji } from './characters.js';
 
 const MIN_LETTER_COUNT = 20;
 const MIN_WRITING_SYSTEM_SHARE = 0.3;
+const EXCERPT_COUNT = 128;
+const EXCERPT_LENGTH = 512;
 
 const LETTER = /\p{L}/u;
 const HANGUL = /\p{Script=Hangul}/u;
@@ -47,8 +49,20 @@ const detectByStopwords = text => {
   return best.hitCount > second.hitCount ? best.language : null;
 };
 
-/** Returns the language code of `text`, or null for fewer than 20 letters or a tie. */
-export const detectLanguage = text => {
+/** Returns `text` itself or, if it is long, evenly spaced excerpts of it. */
+const sampleText = text => {
+  if (text.length <= EXCERPT_COUNT * EXCERPT_LENGTH) {
+    return text;
+  }
+  return Array.from({ length: EXCERPT_COUNT }, (_, index) => {
+    const start = Math.floor((index * text.length) / EXCERPT_COUNT);
+    return text.slice(start, start + EXCERPT_LENGTH);
+  }).join('');
+};
+
+/** Returns the language code of `fullText`, or null for fewer than 20 letters or a tie. */
+export const detectLanguage = fullText => {
+  const text = sampleText(fullText);
   const letters = [...countOccurrences(text)].filter(([character]) =>
     LETTER.test(character),
   );

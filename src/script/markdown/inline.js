@@ -39,7 +39,10 @@ const renderMarkup = (source, definedLabels) => {
       return offset + 1;
     }
     const markup = source.slice(offset, match.end);
-    parts.push(match.text + markup.replace(NOT_LINE_FEEDS, ''));
+    parts.push(match.text);
+    if (markup.includes('\n')) {
+      parts.push(markup.replace(NOT_LINE_FEEDS, ''));
+    }
     return match.end;
   };
 

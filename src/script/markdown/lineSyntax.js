@@ -8,7 +8,7 @@ const ATX_HEADING = /^(?:#(?=\s|$)|#{2,6}(?!#))/;
 const ATX_HEADING_SUFFIX = /\s(?:#+|\{#[\w-]+\})$/;
 const HTML_HEADING = /^<h([1-6])[\s>]/i;
 const HTML_HEADING_END = /<\/h[1-6]>/i;
-const RULE = /^(?:[-*_=—]\s*){3}[-*_=—\s]*$/;
+const RULE = /^(?:[-*_=—]\s*){2}[-*_=—][-*_=—\s]*$/;
 const SETEXT_UNDERLINE = /^(?:=+|--+)$/;
 
 /**

@@ -7,8 +7,10 @@ const TITLE =
   /(?:"[^"\n]*"|'[^'\n]*'|\([^()\n]*\)|“[^“”\n]*”|"[^"\n]*\n[^"\n]*")/.source;
 const DESTINATION = /(?:<[^<>\n]*>|[^\s()]*(?:\([^\s()]*\)[^\s()]*){0,8})/
   .source;
+// Korean and Japanese put no space before a remark in parentheses: [笑](ゆっくり)
+const NOT_A_REMARK = /(?![\u3001-\ud7a3]+\))/.source;
 const INLINE_TARGET = new RegExp(
-  `\\(\\s{0,20}${DESTINATION}(?:\\s{1,20}${TITLE})?\\s{0,20}\\)`,
+  `\\(${NOT_A_REMARK}\\s{0,20}${DESTINATION}(?:\\s{1,20}${TITLE})?\\s{0,20}\\)`,
   'y',
 );
 // CommonMark forbids spaces in a destination, but writers paste file names that have them.
@@ -19,8 +21,8 @@ const FOOTNOTE_REFERENCE = /\[(\^[^\s[\]]+)\]/y;
 
 // The destination must look like a URL or a path, so "[Host]: Welcome" stays script text.
 const DEFINITION_DESTINATION =
-  /(?:<[^<>\n]*>|(?:[a-z]+:[^\s]|\.{0,2}\/|#|[\w%/-]+\.[a-z]{2})\S*)/.source;
-const LINK_DEFINITION = `\\[([^[\\]\\n^][^[\\]\\n]*)\\]:[ \\t]*${DEFINITION_DESTINATION}(?:(?:[ \\t]+|\\n[ \\t]+)${TITLE})?[ \\t]*$`;
+  /(?:<>|<?(?:(?:[a-z]+:\S|\.{0,2}\/|#)\S*|[\w%/-]+\.[a-z]{2}[!-~]*))/.source;
+const LINK_DEFINITION = `\\[([^[\\]\\n^][^[\\]\\n]*)\\]:[ \\t]*(?:\\n[ \\t]*)?${DEFINITION_DESTINATION}(?:(?:[ \\t]+|\\n[ \\t]+)${TITLE})?[ \\t]*$`;
 const LINK_DEFINITION_AT_OFFSET = new RegExp(LINK_DEFINITION, 'my');
 const ANY_DEFINITION = new RegExp(
   `^[> \\t]*(?:${LINK_DEFINITION}|${FOOTNOTE_REFERENCE.source}:)`,

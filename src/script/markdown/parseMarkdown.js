@@ -16,6 +16,7 @@ import { readLine } from './scanning.js';
 import { hasOuterPipes, isDelimiterRow, renderTableRow } from './tables.js';
 
 const PERIOD_END = /[.。]$/;
+const PROSE_START = /^[^-*_=—`~<[#]/;
 
 const closeParagraph = parser => {
   if (!parser.paragraph) {
@@ -51,6 +52,21 @@ const openParagraph = (parser, line) => {
     level: Math.max(0, listLevel),
     marker,
   };
+};
+
+const addParagraphLine = (parser, line) => {
+  const { paragraph } = parser;
+  const isContinuation =
+    paragraph &&
+    !line.listMarker &&
+    (!line.isQuote || paragraph.lines[0].isQuote) &&
+    !isFootnoteDefinition(line);
+  if (isContinuation) {
+    paragraph.lines.push(line);
+  } else {
+    closeParagraph(parser);
+    openParagraph(parser, line);
+  }
 };
 
 const addHeading = (parser, line, { level, source }) => {
@@ -168,31 +184,18 @@ const consumeTableRow = (parser, { content, sourceOffset }) => {
   return true;
 };
 
-const consumeParagraphLine = (parser, line) => {
-  const { paragraph } = parser;
-  const isContinuation =
-    paragraph &&
-    !line.listMarker &&
-    (!line.isQuote || paragraph.lines[0].isQuote) &&
-    !isFootnoteDefinition(line);
-  if (isContinuation) {
-    paragraph.lines.push(line);
-  } else {
-    closeParagraph(parser);
-    openParagraph(parser, line);
-  }
-  return true;
-};
-
-const consumeLine = (parser, line) =>
+const consumeBlockSyntax = (parser, line) =>
   consumeUnderline(parser, line) ||
   consumeGap(parser, line) ||
   consumeCodeBlock(parser, line) ||
   consumeMultilineComment(parser, line) ||
   consumeLinkDefinition(parser, line) ||
   consumeHeading(parser, line) ||
-  consumeTableRow(parser, line) ||
-  consumeParagraphLine(parser, line);
+  consumeTableRow(parser, line);
+
+// Most lines are prose, and this test spares them the checks for each kind of block.
+const isProse = ({ content, indent }) =>
+  indent === 0 && PROSE_START.test(content) && !content.includes('|');
 
 /**
  * Adds the blocks of a Markdown `body` to `builder`. It departs from CommonMark where
@@ -216,7 +219,9 @@ export const parseMarkdown = (body, builder) => {
       parser.nextOffset,
     );
     parser.nextOffset = line.endOffset + 1;
-    consumeLine(parser, line);
+    if (isProse(line) || !consumeBlockSyntax(parser, line)) {
+      addParagraphLine(parser, line);
+    }
   }
   closeParagraph(parser);
 };
