@@ -11,10 +11,10 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['<rootDir>/test/jestSetup.js'],
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   testTimeout: 60_000,
-  transform: { '\\.m?js$': 'babel-jest' },
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
   ],
