@@ -11,6 +11,11 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
+  // Metro bundles this library's source, whose gesture callbacks compile to worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['<rootDir>/test/jestSetup.js'],
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   testTimeout: 60_000,

@@ -14,11 +14,11 @@ import { useVoiceFollowing } from './useVoiceFollowing.js';
 const END_TOAST_MS = 3000;
 
 /** Connects playback, scrolling, voice following and position saving for one open script. */
-export const usePrompter = (script, parsedScript) => {
+export const usePrompter = (script, parsedScript, bottomBarHeight) => {
   const { updateSettings } = useSettings();
   const [language, changeLanguage] = useReadingLanguage(script);
   const [isEndToastVisible, showEndToast] = useTimedFlag(END_TOAST_MS);
-  const geometry = useScriptGeometry(script.id);
+  const geometry = useScriptGeometry(script.id, bottomBarHeight);
   const playback = usePlayback(script, language);
   const scroll = useScriptScroll(playback, parsedScript, geometry);
   const follower = useFollower(playback, parsedScript, language);

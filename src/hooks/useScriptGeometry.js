@@ -5,7 +5,7 @@ import { useSettings } from '../context/SettingsContext.js';
 import { computeGeometry } from '../layout/geometry.js';
 
 /** Returns the script's geometry. Unrelated settings, such as the theme, leave it identical. */
-export const useScriptGeometry = scriptId => {
+export const useScriptGeometry = (scriptId, bottomBarHeight) => {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { settings } = useSettings();
@@ -25,7 +25,7 @@ export const useScriptGeometry = scriptId => {
   return useMemo(
     () =>
       computeGeometry(
-        { width, height, sideInset },
+        { width, height, sideInset, bottomBarHeight },
         {
           columnWidthPct,
           lineSpacingPct,
@@ -40,6 +40,7 @@ export const useScriptGeometry = scriptId => {
       width,
       height,
       sideInset,
+      bottomBarHeight,
       columnWidthPct,
       lineSpacingPct,
       guideLinePct,

@@ -3,10 +3,10 @@ const WIDE_GUTTER_RATIO = 0.05;
 
 /**
  * Returns the dimensions of the script column on a screen, in dp.
- * @param {{ width: number, height: number, sideInset: number }} screen
+ * @param {{ width: number, height: number, sideInset: number, bottomBarHeight: number }} screen
  */
 export const computeGeometry = (
-  { width, height, sideInset },
+  { width, height, sideInset, bottomBarHeight },
   settings,
   fontSize,
 ) => {
@@ -14,14 +14,18 @@ export const computeGeometry = (
   const columnWidth = Math.round(
     ((width - 2 * gutter) * settings.columnWidthPct) / 100,
   );
+  const lineSpacing = settings.lineSpacingPct / 100;
+  const guideY = (height * settings.guideLinePct) / 100;
+  const minFlippedGuideY = bottomBarHeight + (fontSize * lineSpacing) / 2;
   return {
     width,
     height,
     fontSize,
     columnWidth,
     columnLeft: (width - columnWidth) / 2,
-    guideY: (height * settings.guideLinePct) / 100,
-    lineSpacing: settings.lineSpacingPct / 100,
+    // Flipped, a guide near the top is drawn near the bottom, where the bar must not cover it.
+    guideY: settings.flipVertical ? Math.max(guideY, minFlippedGuideY) : guideY,
+    lineSpacing,
     isCentered: settings.textAlign === 'center',
     isMirrored: settings.mirror,
     isFlipped: settings.flipVertical,

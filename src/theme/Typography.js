@@ -7,7 +7,7 @@ export const FONT_FAMILY = {
 const { regular, bold } = FONT_FAMILY;
 
 export const TEXT_VARIANTS = {
-  display: { fontFamily: bold, fontSize: 120, lineHeight: 144 },
+  display: { fontFamily: bold, fontSize: 72, lineHeight: 88 },
   headline: { fontFamily: bold, fontSize: 20, lineHeight: 28 },
   title: {
     fontFamily: bold,

@@ -2,6 +2,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/Metrics.js';
 import { ActionButton } from '../common/ActionButton.js';
 
 export const ImportButtons = ({ onOpenFile, onPaste }) => {
@@ -28,5 +29,5 @@ export const ImportButtons = ({ onOpenFile, onPaste }) => {
 };
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

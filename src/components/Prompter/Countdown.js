@@ -1,15 +1,21 @@
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.js';
+import { SPACING } from '../../theme/Metrics.js';
 import { AppText } from '../common/AppText.js';
 import { useAnnouncement } from '../common/useAnnouncement.js';
 
-const DIAMETER = 168;
+const DIAMETER = 128;
 
-export const Countdown = ({ seconds }) => {
+/** Sits on the roomier side of the guide, so the first line to read stays visible. */
+export const Countdown = ({ seconds, geometry }) => {
   const styles = useStyles();
   useAnnouncement(String(seconds));
+  const { guideY, height, fontSize } = geometry;
+  const top =
+    guideY < height / 2 ? guideY + fontSize : guideY - fontSize - DIAMETER;
+
   return (
-    <View testID="countdown" role="timer" style={styles.circle}>
+    <View testID="countdown" role="timer" style={[styles.circle, { top }]}>
       <AppText
         variant="display"
         color="panel"
@@ -26,8 +32,10 @@ const useStyles = createStylesHook(palette => ({
   circle: {
     width: DIAMETER,
     height: DIAMETER,
-    margin: 'auto',
+    alignSelf: 'center',
     borderRadius: DIAMETER / 2,
+    borderWidth: SPACING.xxs,
+    borderColor: palette.scriptBackground,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: palette.ink,

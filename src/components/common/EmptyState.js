@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.js';
 import { ICON_SIZE, SPACING } from '../../theme/Metrics.js';
 import { usePalette } from '../../theme/PaletteContext.js';
@@ -8,21 +8,27 @@ import { useContentPadding } from './useContentPadding.js';
 const CIRCLE_SIZE = 90;
 const MAX_WIDTH = 420;
 
+// On a shorter screen the icon would push the buttons out of view.
+const MIN_HEIGHT_FOR_ICON = 480;
+
 /** A centred icon, title and message. `children` are the buttons. */
 export const EmptyState = ({ icon: Icon, title, message, children }) => {
   const styles = useStyles();
   const palette = usePalette();
+  const { height } = useWindowDimensions();
   const padding = useContentPadding(SPACING.listEnd, MAX_WIDTH);
 
   return (
     <ScrollView contentContainerStyle={[styles.content, padding]}>
-      <View style={styles.circle}>
-        <Icon
-          size={ICON_SIZE.emptyState}
-          strokeWidth={1.4}
-          color={palette.panel}
-        />
-      </View>
+      {height >= MIN_HEIGHT_FOR_ICON && (
+        <View style={styles.circle}>
+          <Icon
+            size={ICON_SIZE.emptyState}
+            strokeWidth={1.4}
+            color={palette.panel}
+          />
+        </View>
+      )}
       <AppText role="heading" variant="headline" isCentered>
         {title}
       </AppText>
@@ -52,6 +58,7 @@ const useStyles = createStylesHook(palette => ({
     backgroundColor: palette.ink,
   },
   buttons: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

@@ -5,13 +5,13 @@ import { usePalette } from '../../theme/PaletteContext.js';
 import { AppText } from './AppText.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
-export const Toast = ({ message, isBusy = false }) => {
+export const Toast = ({ message, isBusy = false, style }) => {
   const styles = useStyles();
   const palette = usePalette();
   useAnnouncement(message);
 
   return (
-    <View role="status" style={styles.pill}>
+    <View role="status" style={[styles.pill, style]}>
       {isBusy && (
         <ActivityIndicator aria-label={message} color={palette.panel} />
       )}

@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '../../components/common/BottomBar.js';
 import { ProgressLine } from '../../components/Prompter/ProgressLine.js';
 import { SpeedSlider } from '../../components/Prompter/SpeedSlider.js';
@@ -10,6 +11,16 @@ import { useReadingProgress } from '../../hooks/useReadingProgress.js';
 import { useSessionValue } from '../../hooks/useSessionValue.js';
 import { BREAKPOINT, SPACING } from '../../theme/Metrics.js';
 
+const SINGLE_ROW_HEIGHT = 80;
+const STACKED_HEIGHT = 140;
+
+const useIsSingleRow = () => useWindowDimensions().width >= BREAKPOINT.wide;
+
+/** Returns the bar's nominal height. It is not measured, so a status that wraps moves no text. */
+export const usePlaybackBarHeight = () =>
+  (useIsSingleRow() ? SINGLE_ROW_HEIGHT : STACKED_HEIGHT) +
+  useSafeAreaInsets().bottom;
+
 // A component of its own, so that the clock and cursor render nothing else in the bar.
 const ReadingProgress = ({ playback, parsedScript }) => {
   const progress = useReadingProgress(playback, parsedScript);
@@ -18,7 +29,7 @@ const ReadingProgress = ({ playback, parsedScript }) => {
 
 export const PlaybackBar = ({ prompter }) => {
   const { playback, parsedScript, commands, speechWarning } = prompter;
-  const isSingleRow = useWindowDimensions().width >= BREAKPOINT.wide;
+  const isSingleRow = useIsSingleRow();
   const mode = useSessionValue(playback, session => session.mode);
   const state = useSessionValue(playback, session => session.state);
   const errorCode = useSessionValue(playback, session => session.errorCode);
@@ -30,10 +41,8 @@ export const PlaybackBar = ({ prompter }) => {
       maxContentWidth={Infinity}
       style={isSingleRow ? styles.row : styles.column}
     >
-      <View style={isSingleRow && styles.flexibleCell}>
+      <View style={isSingleRow && styles.statusCell}>
         <ReadingProgress playback={playback} parsedScript={parsedScript} />
-      </View>
-      <View style={isSingleRow && styles.flexibleCell}>
         {mode === 'auto' ? (
           <SpeedSlider speedWpm={speedWpm} onChange={playback.setSpeed} />
         ) : (
@@ -62,8 +71,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.lg,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.xxs,
   },
-  flexibleCell: { flex: 1 },
+  statusCell: { flex: 1 },
   transportCell: { width: 260 },
 });

@@ -7,7 +7,7 @@ import { useRemoteKeys } from '../../hooks/useRemoteKeys.js';
 import { useTopBarVisibility } from '../../hooks/useTopBarVisibility.js';
 import { SPACING } from '../../theme/Metrics.js';
 import { ReportedErrorBanner } from '../ReportedErrorBanner.js';
-import { PlaybackBar } from './PlaybackBar.js';
+import { PlaybackBar, usePlaybackBarHeight } from './PlaybackBar.js';
 import { PrompterSheet } from './PrompterSheet.js';
 import { ScriptPane } from './ScriptPane.js';
 import { SessionErrorBanner } from './SessionErrorBanner.js';
@@ -21,7 +21,8 @@ const RemoteKeyListener = ({ commands }) => {
 
 export const PrompterContent = ({ script, parsedScript, onBack }) => {
   const { t } = useTranslation();
-  const prompter = usePrompter(script, parsedScript);
+  const bottomBarHeight = usePlaybackBarHeight();
+  const prompter = usePrompter(script, parsedScript, bottomBarHeight);
   const { playback, scroll, commands } = prompter;
   const [sheetName, setSheetName] = useState(null);
   const { isTopBarVisible, showTopBar } = useTopBarVisibility(
@@ -57,7 +58,7 @@ export const PrompterContent = ({ script, parsedScript, onBack }) => {
       </View>
       <View style={styles.bottom}>
         {prompter.isEndToastVisible && (
-          <Toast message={t('prompter.endOfScript')} />
+          <Toast message={t('prompter.endOfScript')} style={styles.toast} />
         )}
         <ReportedErrorBanner />
         <SessionErrorBanner playback={playback} />
@@ -77,5 +78,6 @@ export const PrompterContent = ({ script, parsedScript, onBack }) => {
 };
 
 const styles = StyleSheet.create({
-  bottom: { gap: SPACING.xs, pointerEvents: 'box-none' },
+  bottom: { pointerEvents: 'box-none' },
+  toast: { marginBottom: SPACING.md },
 });

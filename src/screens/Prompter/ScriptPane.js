@@ -35,6 +35,8 @@ export const ScriptPane = ({ prompter, onTap }) => {
     session.state === 'countingDown' ? session.countdownSeconds : null,
   );
   const flip = {
+    width: geometry.width,
+    height: geometry.height,
     transform: [
       { scaleX: geometry.isMirrored ? -1 : 1 },
       { scaleY: geometry.isFlipped ? -1 : 1 },
@@ -51,7 +53,7 @@ export const ScriptPane = ({ prompter, onTap }) => {
         <View style={[styles.content, flip]}>
           <VisibleScript prompter={prompter} liveFontSize={liveFontSize} />
           {countdownSeconds !== null && (
-            <Countdown seconds={countdownSeconds} />
+            <Countdown seconds={countdownSeconds} geometry={geometry} />
           )}
         </View>
       </View>
@@ -61,5 +63,5 @@ export const ScriptPane = ({ prompter, onTap }) => {
 
 const styles = StyleSheet.create({
   pane: { overflow: 'hidden' },
-  content: { flex: 1, pointerEvents: 'none' },
+  content: { pointerEvents: 'none' },
 });

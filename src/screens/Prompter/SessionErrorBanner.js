@@ -6,6 +6,7 @@ import { useErrorReport } from '../../context/ErrorReportContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useSettings } from '../../context/SettingsContext.js';
 import { useSessionValue } from '../../hooks/useSessionValue.js';
+import { createStylesHook } from '../../theme/createStylesHook.js';
 import { SPACING } from '../../theme/Metrics.js';
 
 /** Explains why Voice mode stopped, with a button for the fix where there is one. */
@@ -14,6 +15,7 @@ export const SessionErrorBanner = ({ playback }) => {
   const { microphone } = useServices();
   const { settings, updateSettings } = useSettings();
   const { reportFailure } = useErrorReport();
+  const styles = useStyles();
   const padding = useContentPadding(SPACING.md);
   const errorCode = useSessionValue(playback, session => session.errorCode);
 
@@ -49,9 +51,13 @@ export const SessionErrorBanner = ({ playback }) => {
 
   return (
     errorCode && (
-      <View style={padding}>
+      <View style={[styles.panel, padding]}>
         <ErrorBanner {...getBannerProps()} />
       </View>
     )
   );
 };
+
+const useStyles = createStylesHook(palette => ({
+  panel: { paddingVertical: SPACING.xs, backgroundColor: palette.panel },
+}));
