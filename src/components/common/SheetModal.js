@@ -23,10 +23,10 @@ export const SheetModal = ({ title, isPreview = false, onClose, children }) => {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const closeLabel = t(isPreview ? 'common.done' : 'common.cancel');
-  const previewStyle =
-    width > height
-      ? [styles.sidePanel, { marginRight: insets.right }]
-      : styles.lowerHalf;
+  const isLandscape = width > height;
+  const previewStyle = isLandscape
+    ? [styles.sidePanel, { marginRight: insets.right }]
+    : styles.lowerHalf;
 
   return (
     <OverlayModal
@@ -37,6 +37,7 @@ export const SheetModal = ({ title, isPreview = false, onClose, children }) => {
       <View
         style={[
           styles.sheet,
+          isLandscape && styles.tall,
           isPreview && previewStyle,
           { paddingBottom: insets.bottom },
         ]}
@@ -74,11 +75,11 @@ const useStyles = createStylesHook(palette => ({
     backgroundColor: palette.panel,
     boxShadow: SHADOW.dialog,
   },
+  tall: { maxHeight: '94%' },
   lowerHalf: { maxHeight: '52%' },
   sidePanel: {
     alignSelf: 'flex-end',
     maxWidth: SIDE_PANEL_WIDTH,
-    maxHeight: '92%',
   },
   title: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.row },
   closeRow: {
