@@ -21,6 +21,7 @@ const ZIP = createToneModelZip('tones');
 
 const describeModel = zip => ({
   name: 'tones',
+  tier: 'fast',
   zipBytes: zip.length,
   sha256: createHash('sha256').update(zip).digest('hex'),
 });
@@ -78,6 +79,22 @@ test('reports progress up to the size of the zip', async () => {
   await installModel(MODEL, { ...options, onProgress });
   expect(onProgress).toHaveBeenLastCalledWith(ZIP.length);
 });
+
+test.each([
+  ['fast', ['--frames-per-chunk=12']],
+  ['accurate', []],
+])(
+  'after two runs, the chunk options of a %s model are %j',
+  async (tier, expectedLines) => {
+    await installModel({ ...MODEL, tier }, options);
+    await installModel({ ...MODEL, tier }, options);
+    const configPath = getOutputPath(
+      'unpacked/vosk-models/tones/conf/model.conf',
+    );
+    const lines = readFileSync(configPath, 'utf8').split('\n');
+    expect(lines.filter(line => line.includes('chunk'))).toEqual(expectedLines);
+  },
+);
 
 test('installs from a directory', async () => {
   writeFileSync(path.join(temporaryDirectory, 'tones.zip'), ZIP);

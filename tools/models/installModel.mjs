@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { appendFile, mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import {
   copyArchive,
@@ -7,6 +7,17 @@ import {
   getArchiveLocation,
   verifyArchive,
 } from './modelArchive.mjs';
+
+// Halves the interval between partial results, to 120 ms. docs/following.md has the measurements.
+const LOW_LATENCY_OPTION = '--frames-per-chunk=12';
+
+/** Vosk reads no configuration file in the flat layout, so such a model is left unchanged. */
+const configureLowLatency = async modelDirectory => {
+  const configPath = path.join(modelDirectory, 'conf/model.conf');
+  if (existsSync(configPath)) {
+    await appendFile(configPath, `\n${LOW_LATENCY_OPTION}\n`);
+  }
+};
 
 const removeDirectory = directory =>
   rm(directory, { recursive: true, force: true });
@@ -49,6 +60,9 @@ export const installModel = async (
 
     if (!existsSync(unpackedPath)) {
       const stagedModelPath = await extractModel(zipPath, stagingDirectory);
+      if (model.tier === 'fast') {
+        await configureLowLatency(stagedModelPath);
+      }
       await mkdir(path.dirname(unpackedPath), { recursive: true });
       await rename(stagedModelPath, unpackedPath);
     }
