@@ -12,7 +12,7 @@ const ALLOWED_IMPORTS = {
     'constants',
     'utils',
   ],
-  context: ['theme', 'i18n', 'components/common', 'constants'],
+  context: ['theme', 'i18n', 'components/common', 'constants', 'utils'],
   services: ['script', 'constants', 'utils'],
   playback: ['constants', 'utils'],
   follow: ['script', 'constants', 'utils'],

@@ -43,6 +43,12 @@ describe('a 1 MB paragraph', () => {
     },
   );
 
+  it('reports the end of the range when a fling overshoots the last line', () => {
+    const viewport = openAt(167_000);
+    viewport.updateVisibleLines(100_000);
+    expect(viewport.getSnapshot().scrollRange.max).toBeLessThan(100_000);
+  });
+
   it('lays out a distant token one screen away', () => {
     expect(getLineCenterY(openAt(0).setGuideToken(150_000, 0))).toBe(844);
   });

@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { DEFAULT_SETTINGS } from '../constants/settings.js';
+import { mergeSettings } from '../utils/settings.js';
 import { createRequiredContext } from './createRequiredContext.js';
 import { useErrorReport } from './ErrorReportContext.js';
 import { useServices } from './ServicesContext.js';
@@ -9,12 +10,6 @@ const [SettingsContext, useSettings] =
 
 export { useSettings };
 
-const applyPatch = (settings, patch) => ({
-  ...settings,
-  ...patch,
-  fontSizeOverride: { ...settings.fontSizeOverride, ...patch.fontSizeOverride },
-});
-
 /**
  * Loads the settings before rendering `children`. An update applies at once and is rolled
  * back if it cannot be saved.
@@ -22,39 +17,42 @@ const applyPatch = (settings, patch) => ({
 export const SettingsProvider = ({ children }) => {
   const { settingsStorage } = useServices();
   const { reportFailure } = useErrorReport();
-  const [savedSettings, setSavedSettings] = useState(null);
-  const [pendingPatches, setPendingPatches] = useState([]);
+  const [settings, setSettings] = useState(null);
+  const savedSettings = useRef(DEFAULT_SETTINGS);
+  const pendingPatches = useRef([]);
 
   useEffect(() => {
-    settingsStorage
-      .loadSettings()
-      .then(reportFailure)
-      .then(result =>
-        setSavedSettings(result.ok ? result.value : DEFAULT_SETTINGS),
-      );
+    settingsStorage.loadSettings().then(result => {
+      if (reportFailure(result).ok) {
+        savedSettings.current = result.value;
+      }
+      setSettings(savedSettings.current);
+    });
   }, [settingsStorage, reportFailure]);
 
   const updateSettings = useCallback(
     async patch => {
-      setPendingPatches(patches => [...patches, patch]);
-      const result = reportFailure(await settingsStorage.updateSettings(patch));
-      if (result.ok) {
-        setSavedSettings(settings => applyPatch(settings, patch));
+      setSettings(current => mergeSettings(current, patch));
+      pendingPatches.current.push(patch);
+      const result = await settingsStorage.updateSettings(patch);
+      // Storage completes writes in order, so `patch` is the oldest pending one.
+      pendingPatches.current.shift();
+      if (reportFailure(result).ok) {
+        savedSettings.current = result.value;
+      } else {
+        setSettings(
+          pendingPatches.current.reduce(mergeSettings, savedSettings.current),
+        );
       }
-      setPendingPatches(patches =>
-        patches.filter(pending => pending !== patch),
-      );
     },
     [settingsStorage, reportFailure],
   );
 
   const value = useMemo(
-    () =>
-      savedSettings && {
-        settings: pendingPatches.reduce(applyPatch, savedSettings),
-        updateSettings,
-      },
-    [savedSettings, pendingPatches, updateSettings],
+    () => ({ settings, updateSettings }),
+    [settings, updateSettings],
   );
-  return value && <SettingsContext value={value}>{children}</SettingsContext>;
+  return (
+    settings && <SettingsContext value={value}>{children}</SettingsContext>
+  );
 };

@@ -4,7 +4,7 @@ import { createFollower } from '../follow/follower.js';
 import { useSessionValue } from './useSessionValue.js';
 
 // Leaves the JavaScript thread free for rendering between two slices of the index.
-const INDEX_SLICE_INTERVAL_MS = 8;
+const INDEX_SLICE_INTERVAL_MS = 16;
 
 /** Returns the follower for a script, keeps it informed of manual moves and builds its index. */
 export const useFollower = (playback, parsedScript, language) => {

@@ -7,47 +7,48 @@ import { SETTING_RANGES } from '../constants/settings.js';
 const { min: MIN_FONT_SIZE, max: MAX_FONT_SIZE } =
   SETTING_RANGES.defaultFontSize;
 
-// Breaking lines on every frame drops frames. The view scales the text to `liveFontSize`,
-// and the lines are broken again each time that size changes by this factor.
-const RELAYOUT_FACTOR = 1.25;
+// Breaking lines on every frame drops frames. The view scales the text to `liveFontSize`
+// on every frame, and the lines are broken again at most once per this interval.
+const RELAYOUT_INTERVAL_MS = 300;
 
 /** Returns the pinch gesture and the font size it currently shows. `saveFontSize` runs when it ends. */
 export const usePinchGesture = (scroll, fontSize, saveFontSize) => {
   const liveFontSize = useSharedValue(fontSize);
-  const laidOutFontSize = useSharedValue(fontSize);
 
   useLayoutEffect(() => {
     liveFontSize.set(fontSize);
   }, [liveFontSize, fontSize]);
 
   const pinchGesture = useMemo(() => {
-    const layOutAtSize = size =>
+    let relayoutTimeoutId = null;
+
+    const layOutAtLiveSize = () => {
+      clearTimeout(relayoutTimeoutId);
+      relayoutTimeoutId = null;
       scroll.applyGeometry({
         ...scroll.viewport.getSnapshot().geometry,
-        fontSize: size,
+        fontSize: Math.round(liveFontSize.get()),
       });
-    const completePinch = size =>
-      size === fontSize ? layOutAtSize(size) : saveFontSize(size);
+    };
+    const scheduleRelayout = () => {
+      relayoutTimeoutId ??= setTimeout(layOutAtLiveSize, RELAYOUT_INTERVAL_MS);
+    };
+    const completePinch = size => {
+      layOutAtLiveSize();
+      saveFontSize(size);
+    };
 
     return Gesture.Pinch()
-      .onStart(() => {
-        laidOutFontSize.set(fontSize);
-      })
       .onUpdate(({ scale }) => {
-        const size = clamp(fontSize * scale, MIN_FONT_SIZE, MAX_FONT_SIZE);
-        const factor = size / laidOutFontSize.get();
-        liveFontSize.set(size);
-        if (factor > RELAYOUT_FACTOR || factor < 1 / RELAYOUT_FACTOR) {
-          laidOutFontSize.set(size);
-          scheduleOnRN(layOutAtSize, Math.round(size));
-        }
+        liveFontSize.set(clamp(fontSize * scale, MIN_FONT_SIZE, MAX_FONT_SIZE));
+        scheduleOnRN(scheduleRelayout);
       })
       .onEnd(() => {
         const size = Math.round(liveFontSize.get());
         liveFontSize.set(size);
         scheduleOnRN(completePinch, size);
       });
-  }, [scroll, fontSize, saveFontSize, liveFontSize, laidOutFontSize]);
+  }, [scroll, fontSize, saveFontSize, liveFontSize]);
 
   return { pinchGesture, liveFontSize };
 };

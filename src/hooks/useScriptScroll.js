@@ -14,6 +14,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { isSameGeometry } from '../layout/geometry.js';
 import { getLineCenterY } from '../layout/lineGeometry.js';
 import { createScriptViewport } from '../layout/scriptViewport.js';
 import { planGlide, SCROLL_DURATION_MS } from '../layout/scrollMotion.js';
@@ -51,13 +52,9 @@ export const useScriptScroll = (playback, parsedScript, geometry) => {
   const scrollRange = useSharedValue(viewport.getSnapshot().scrollRange);
   const scrollOwner = useSharedValue('playback');
 
-  const handleScroll = useCallback(
-    (y, owner) => {
-      viewport.updateVisibleLines(y);
-      const isAutoScrolling =
-        owner === 'playback' && playback.getSession().state === 'running';
-      const guideToken =
-        owner === 'drag' || isAutoScrolling ? viewport.syncGuideToken(y) : null;
+  const moveCursorToGuide = useCallback(
+    y => {
+      const guideToken = viewport.syncGuideToken(y);
       if (guideToken !== null) {
         playback.setCursor(guideToken - 1);
       }
@@ -65,11 +62,26 @@ export const useScriptScroll = (playback, parsedScript, geometry) => {
     [viewport, playback],
   );
 
+  const handleScroll = useCallback(
+    (y, owner, stepCount) => {
+      viewport.updateVisibleLines(y);
+      const isAutoScrolling =
+        owner === 'playback' && playback.getSession().state === 'running';
+      // A fast fling would move the cursor, and so render the marked word, on every frame.
+      const isSlowDrag = owner === 'drag' && stepCount === 1;
+      if (isAutoScrolling || isSlowDrag) {
+        moveCursorToGuide(y);
+      }
+    },
+    [viewport, playback, moveCursorToGuide],
+  );
+
   useAnimatedReaction(
     () => Math.round(scrollY.get() / REPORT_STEP),
     (step, previousStep) => {
-      if (step !== previousStep) {
-        scheduleOnRN(handleScroll, scrollY.get(), scrollOwner.get());
+      const stepCount = Math.abs(step - (previousStep ?? 0));
+      if (stepCount > 0) {
+        scheduleOnRN(handleScroll, scrollY.get(), scrollOwner.get(), stepCount);
       }
     },
     [handleScroll],
@@ -83,6 +95,9 @@ export const useScriptScroll = (playback, parsedScript, geometry) => {
       scrollOwner,
 
       applyGeometry: nextGeometry => {
+        if (isSameGeometry(nextGeometry, viewport.getSnapshot().geometry)) {
+          return;
+        }
         // A running animation's target belongs to the previous layout.
         if (scrollOwner.get() !== 'drag') {
           cancelAnimation(scrollY);
@@ -124,11 +139,11 @@ export const useScriptScroll = (playback, parsedScript, geometry) => {
       },
 
       completeDrag: y => {
-        handleScroll(y, 'drag');
+        moveCursorToGuide(y);
         playback.seekCursor(playback.getSession().cursorToken);
       },
     }),
-    [viewport, playback, scrollY, scrollRange, scrollOwner, handleScroll],
+    [viewport, playback, scrollY, scrollRange, scrollOwner, moveCursorToGuide],
   );
 
   useEffect(
@@ -139,11 +154,7 @@ export const useScriptScroll = (playback, parsedScript, geometry) => {
     [viewport, scrollRange],
   );
 
-  useLayoutEffect(() => {
-    if (geometry !== viewport.getSnapshot().geometry) {
-      scroll.applyGeometry(geometry);
-    }
-  }, [geometry, viewport, scroll]);
+  useLayoutEffect(() => scroll.applyGeometry(geometry), [scroll, geometry]);
 
   return scroll;
 };

@@ -31,3 +31,6 @@ export const computeGeometry = (
     isFlipped: settings.flipVertical,
   };
 };
+
+export const isSameGeometry = (a, b) =>
+  Object.keys(a).every(key => a[key] === b[key]);

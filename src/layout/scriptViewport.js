@@ -33,10 +33,9 @@ export const createScriptViewport = (
       screenTop - overscan,
       screenTop + geometry.height + overscan,
     );
-    if (
-      lines[0] !== snapshot?.lines[0] ||
-      lines.at(-1) !== snapshot?.lines.at(-1)
-    ) {
+    // A line that leaves the range is dropped when the next one enters, which halves the renders.
+    const hasNewLines = lines.some(line => !snapshot?.lines.includes(line));
+    if (hasNewLines || lines.length === 0) {
       snapshot = { lines, geometry, scrollRange: layout.getScrollRange() };
       changes.emit();
     }

@@ -1,7 +1,7 @@
 import { createSuccess } from '../utils/result.js';
+import { mergeSettings } from '../utils/settings.js';
 import {
   buildSettingsEntries,
-  mergeSettings,
   readSettings,
 } from './storage/settingsRecord.js';
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '../../components/common/BottomBar.js';
@@ -27,43 +28,44 @@ const ReadingProgress = ({ playback, parsedScript }) => {
   return <ProgressLine {...progress} />;
 };
 
-export const PlaybackBar = ({ prompter }) => {
-  const { playback, parsedScript, commands, speechWarning } = prompter;
-  const isSingleRow = useIsSingleRow();
-  const mode = useSessionValue(playback, session => session.mode);
-  const state = useSessionValue(playback, session => session.state);
-  const errorCode = useSessionValue(playback, session => session.errorCode);
-  const speedWpm = useSessionValue(playback, session => session.speedWpm);
-  const level = useMicrophoneLevel(state === 'listening');
+export const PlaybackBar = memo(
+  ({ playback, parsedScript, commands, speechWarning }) => {
+    const isSingleRow = useIsSingleRow();
+    const mode = useSessionValue(playback, session => session.mode);
+    const state = useSessionValue(playback, session => session.state);
+    const errorCode = useSessionValue(playback, session => session.errorCode);
+    const speedWpm = useSessionValue(playback, session => session.speedWpm);
+    const level = useMicrophoneLevel(state === 'listening');
 
-  return (
-    <BottomBar
-      maxContentWidth={Infinity}
-      style={isSingleRow ? styles.row : styles.column}
-    >
-      <View style={isSingleRow && styles.statusCell}>
-        <ReadingProgress playback={playback} parsedScript={parsedScript} />
-        {mode === 'auto' ? (
-          <SpeedSlider speedWpm={speedWpm} onChange={playback.setSpeed} />
-        ) : (
-          <VoiceStatus
-            state={state}
-            errorCode={errorCode}
-            speechWarning={speechWarning}
-            level={level}
+    return (
+      <BottomBar
+        maxContentWidth={Infinity}
+        style={isSingleRow ? styles.row : styles.column}
+      >
+        <View style={isSingleRow && styles.statusCell}>
+          <ReadingProgress playback={playback} parsedScript={parsedScript} />
+          {mode === 'auto' ? (
+            <SpeedSlider speedWpm={speedWpm} onChange={playback.setSpeed} />
+          ) : (
+            <VoiceStatus
+              state={state}
+              errorCode={errorCode}
+              speechWarning={speechWarning}
+              level={level}
+            />
+          )}
+        </View>
+        <View style={isSingleRow && styles.transportCell}>
+          <TransportButtons
+            mode={mode}
+            isActive={ACTIVE_STATES.includes(state)}
+            commands={commands}
           />
-        )}
-      </View>
-      <View style={isSingleRow && styles.transportCell}>
-        <TransportButtons
-          mode={mode}
-          isActive={ACTIVE_STATES.includes(state)}
-          commands={commands}
-        />
-      </View>
-    </BottomBar>
-  );
-};
+        </View>
+      </BottomBar>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   column: { gap: SPACING.xxs, paddingTop: SPACING.xs },

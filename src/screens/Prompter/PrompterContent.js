@@ -62,7 +62,12 @@ export const PrompterContent = ({ script, parsedScript, onBack }) => {
         )}
         <ReportedErrorBanner />
         <SessionErrorBanner playback={playback} />
-        <PlaybackBar prompter={prompter} />
+        <PlaybackBar
+          playback={playback}
+          parsedScript={parsedScript}
+          commands={commands}
+          speechWarning={prompter.speechWarning}
+        />
       </View>
       {sheetName ? (
         <PrompterSheet

@@ -1,6 +1,7 @@
 import { FALLBACK_LANGUAGE } from '../../constants/languages.js';
 import { describeScript } from '../../script/describeScript.js';
 import { inferTextFormat } from '../../script/format.js';
+import { hasValidFields, pickValidFields } from '../../utils/validation.js';
 import {
   INDEX_KEY,
   RECORD_VALIDATORS,
@@ -11,7 +12,7 @@ import {
   getSummary,
   parseScriptId,
 } from './scriptSchema.js';
-import { hasValidFields, parseValue, pickValidFields } from './storedValue.js';
+import { parseValue } from './storedValue.js';
 
 // Before Android 12, SQLite accepts at most 999 parameters in one statement.
 const MAX_KEYS_PER_READ = 500;

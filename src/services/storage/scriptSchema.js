@@ -1,5 +1,5 @@
 import { LANGUAGE_CODES } from '../../constants/languages.js';
-import { pickValidFields } from './storedValue.js';
+import { pickValidFields } from '../../utils/validation.js';
 
 export const INDEX_KEY = 'scripts';
 

@@ -1,3 +1,4 @@
+import { mergeSettings } from '../../utils/settings.js';
 import {
   INDEX_KEY,
   TOMBSTONE,
@@ -5,11 +6,7 @@ import {
   getRecordKey,
   getSummary,
 } from './scriptSchema.js';
-import {
-  buildSettingsEntries,
-  mergeSettings,
-  readSettings,
-} from './settingsRecord.js';
+import { buildSettingsEntries, readSettings } from './settingsRecord.js';
 import { buildEntries, getBackupKey } from './storedValue.js';
 
 /**
