@@ -1,28 +1,53 @@
-import { countWords } from '../script/tokens.js';
 import { createBeamSearch } from './beamSearch.js';
-import { WINDOW, listWindowTokens } from './searchWindow.js';
+import { getEntryCost } from './entryCosts.js';
+import { getWordWeight, isMoveJustified } from './moveRules.js';
+import { WINDOW } from './searchWindow.js';
 import { createSoundGraph } from './soundGraph.js';
 
-export const A = {
-  leave: 3,
-  resume: 3,
-  pace: 1.5,
-  paceCost: 1.5,
-  back: 8,
-  skip: 7,
-  log: 1.6,
-  sentence: 3,
-  far: 16,
-  margin: 4,
-  farMargin: 5,
-  farLog: 1.5,
-  near: 3,
-  gain: 0,
-  backMargin: 4,
-  retakeWords: 5,
-  retakeMid: 9,
-  lead: 0,
-};
+/** The cost of leaving the script, which readers mostly do between sentences. */
+export const EXIT_COSTS = { sentenceEnd: 3, midSentence: 4.5 };
+// The evidence needed to advance into a new sentence, where ad-libs tend to start.
+const SENTENCE_START_EVIDENCE = 3.5;
+// A path with this much evidence is a longer match than the lock asks for.
+const LONG_MATCH = { evidence: 17, coverage: 4 };
+
+/**
+ * The alignment after a heard word. It is immutable, so a revised hypothesis can
+ * continue from any earlier word.
+ *
+ * @typedef {object} AlignmentState
+ * @property {Path[]} paths
+ * @property {number} offScriptScore The score if the reader is not reading the script now.
+ * @property {number} bestScore The highest of all path scores and `offScriptScore`.
+ * @property {number} heardWordCount The sum of `getWordWeight` over all heard words.
+ * @property {number} cursorToken
+ * @property {number} pendingSoundCount The sounds heard after `cursorToken`.
+ * @property {number} offScriptScoreAtMatch `offScriptScore` at the last match.
+ * @property {number} minAdvanceScore The score that a path must exceed to advance the cursor.
+ * @property {boolean} isMatch Whether the word set `cursorToken`.
+ * @property {boolean} isLongMatch
+ */
+
+/**
+ * A token at which a path can join the script. `offScriptScore` and `heardWordCount`
+ * are the state's values at that moment.
+ *
+ * @typedef {{ tokenIndex, firstNodes, score, offScriptScore, heardWordCount }} Entry
+ */
+
+/** Returns the AlignmentState at `cursorToken` before any speech. */
+export const createInitialState = cursorToken => ({
+  paths: [],
+  offScriptScore: 0,
+  bestScore: 0,
+  heardWordCount: 0,
+  cursorToken,
+  pendingSoundCount: 0,
+  offScriptScoreAtMatch: 0,
+  minAdvanceScore: 0,
+  isMatch: false,
+  isLongMatch: false,
+});
 
 const findBestPath = paths =>
   paths.reduce(
@@ -30,117 +55,87 @@ const findBestPath = paths =>
     paths[0],
   );
 
-export const createAligner = ({
-  parsedScript,
-  profile,
-  lexicon,
-  followRetakes,
-}) => {
-  const graph = createSoundGraph(parsedScript, lexicon);
+/**
+ * Returns `alignWord(state, sounds, distantTokens)`, which computes the AlignmentState after
+ * one heard word. It searches the window around the cursor and the `distantTokens`.
+ */
+export const createAligner = context => {
+  const { parsedScript, profile, searchWindow } = context;
+  const graph = createSoundGraph(context);
   const extendPaths = createBeamSearch(graph, profile);
 
-  const createState = cursorToken => ({
-    paths: [],
-    offScriptScore: 0,
-    bestScore: 0,
-    cursorToken,
-    pendingSoundCount: 0,
+  const isSentenceEnd = tokenIndex =>
+    tokenIndex + 1 >= parsedScript.tokens.count ||
+    graph.getToken(tokenIndex + 1).isSentenceStart;
+
+  const createEntry = (state, tokenIndex, distance) => {
+    const { offScriptScore, heardWordCount, pendingSoundCount } = state;
+    const { firstNodes, isSentenceStart } = graph.getToken(tokenIndex);
+    const score =
+      offScriptScore -
+      getEntryCost(distance, isSentenceStart, pendingSoundCount);
+    return { tokenIndex, firstNodes, score, offScriptScore, heardWordCount };
+  };
+
+  const getOffScriptScore = (state, bestScore, cursorToken) => {
+    const exitCost = isSentenceEnd(cursorToken)
+      ? EXIT_COSTS.sentenceEnd
+      : EXIT_COSTS.midSentence;
+    return Math.max(state.offScriptScore, bestScore - exitCost);
+  };
+
+  const holdCursor = (state, bestScore, sounds) => ({
+    ...state,
+    offScriptScore: getOffScriptScore(state, bestScore, state.cursorToken),
+    bestScore: Math.max(state.offScriptScore, bestScore),
+    pendingSoundCount: state.pendingSoundCount + sounds.length,
     isMatch: false,
+    isLongMatch: false,
   });
 
-  const getCost = (state, distance, isSentenceStart) => {
-    if (distance === 0) return A.resume;
-    const bonus = isSentenceStart ? A.sentence : 0;
-    if (distance === Infinity) return A.far - bonus;
-    if (distance < 0) return A.back - bonus;
-    const skip = A.skip + A.log * Math.log(distance) - bonus;
-    return distance <= (A.pace * state.pendingSoundCount) / 3.5
-      ? Math.min(skip, A.resume + A.paceCost * Math.log(1 + distance))
-      : skip;
-  };
-
-  const isAccepted = (state, best, paths, windowTokens, sounds) => {
-    const { spokenToken, tokenIndex } = best.node;
-    if (best.score <= state.offScriptScore + A.lead) return false;
-    if (best.score <= state.bestScore + A.gain) return false;
-    const distance = windowTokens.find(
-      token => token.tokenIndex === tokenIndex,
-    )?.distance;
-    if (distance >= -1 && distance < A.near + sounds.length / 4) return true;
-    const rivalScore = paths.reduce(
-      (score, path) =>
-        Math.abs(path.node.tokenIndex - tokenIndex) > 3 &&
-        path.entry !== best.entry
-          ? Math.max(score, path.score)
-          : score,
-      state.anchorScore ?? 0,
-    );
-    const lead = best.score - rivalScore;
-    if (distance !== undefined)
-      return lead > (distance < 0 ? A.backMargin : A.margin);
-    const wordCount = countWords(
-      parsedScript,
-      best.entry.tokenIndex,
-      spokenToken + 1,
-    );
-    if (wordCount < 4 || lead < A.farMargin) return false;
-    if (
-      best.score - (state.anchorScore ?? 0) <
-      A.farMargin +
-        A.farLog *
-          Math.log(Math.abs(tokenIndex - state.cursorToken) / WINDOW.ahead)
-    )
-      return false;
-    return (
-      tokenIndex > state.cursorToken ||
-      (followRetakes &&
-        wordCount >= (best.entry.isSentenceStart ? A.retakeWords : A.retakeMid))
-    );
-  };
-
-  const alignWord = (state, sounds, distantTokens) => {
-    const windowTokens = listWindowTokens(parsedScript, state.cursorToken);
-    const entries = [
-      ...windowTokens,
-      ...distantTokens.map(tokenIndex => ({ tokenIndex, distance: Infinity })),
-    ].map(({ tokenIndex, distance }) => {
-      const { firstNodes, isSentenceStart } = graph.getToken(tokenIndex);
-      return {
-        tokenIndex,
-        firstNodes,
-        isSentenceStart,
-        base: state.offScriptScore,
-        score: state.offScriptScore - getCost(state, distance, isSentenceStart),
-      };
-    });
-    const paths = extendPaths(state.paths, entries, sounds, state.bestScore);
-    const best = findBestPath(paths);
-    const isMatch =
-      best !== undefined &&
-      isAccepted(
-        {
-          ...state,
-          anchorScore: Math.max(state.anchorScore ?? 0, best.entry.base),
-        },
-        best,
-        paths,
-        windowTokens,
-        sounds,
-      );
-    const bestScore = Math.max(state.offScriptScore, best?.score ?? 0);
-    const offScriptScore = Math.max(state.offScriptScore, bestScore - A.leave);
+  const moveCursor = (state, { node, score, entry }, coverage) => {
+    const offScriptScore = getOffScriptScore(state, score, node.cursorToken);
     return {
-      paths,
-      bestScore,
+      ...state,
       offScriptScore,
-      anchorScore: isMatch ? offScriptScore : state.anchorScore,
-      isMatch,
-      cursorToken: isMatch ? best.node.spokenToken : state.cursorToken,
-      pendingSoundCount: isMatch
-        ? best.node.pendingSoundCount
-        : state.pendingSoundCount + sounds.length,
+      bestScore: score,
+      cursorToken: node.cursorToken,
+      pendingSoundCount: node.pendingSoundCount,
+      offScriptScoreAtMatch: offScriptScore,
+      minAdvanceScore: isSentenceEnd(node.cursorToken)
+        ? score + SENTENCE_START_EVIDENCE
+        : 0,
+      isMatch: true,
+      isLongMatch:
+        score - entry.score >= LONG_MATCH.evidence &&
+        coverage >= LONG_MATCH.coverage,
     };
   };
 
-  return { createState, alignWord };
+  return (state, sounds, distantTokens) => {
+    const windowTokens = searchWindow.listTokens(state.cursorToken);
+    const entries = windowTokens
+      .map(token => createEntry(state, token.tokenIndex, token.distance))
+      .concat(distantTokens.map(index => createEntry(state, index, Infinity)));
+    const paths = extendPaths(state, entries, sounds);
+    const heardWordCount = state.heardWordCount + getWordWeight(sounds);
+    const nextState = { ...state, paths, heardWordCount };
+    if (paths.length === 0) {
+      return holdCursor(nextState, -Infinity, sounds);
+    }
+
+    const bestPath = findBestPath(paths);
+    const coverage = heardWordCount - bestPath.entry.heardWordCount;
+    const isInWindow =
+      bestPath.node.cursorToken >= state.cursorToken - WINDOW.behind &&
+      bestPath.node.cursorToken <= windowTokens.at(-1).tokenIndex;
+    return isMoveJustified(context, state, {
+      bestPath,
+      paths,
+      isInWindow,
+      coverage,
+    })
+      ? moveCursor(nextState, bestPath, coverage)
+      : holdCursor(nextState, bestPath.score, sounds);
+  };
 };

@@ -1,62 +1,75 @@
-import { I } from './recoveryIndex.js';
+import { createInitialState } from './aligner.js';
+import { KEY_LENGTH } from './recoveryIndex.js';
+import { MAX_REVISED_WORDS } from './utterance.js';
 
-export const H = { max: 12 };
+const MAX_STEP_COUNT = 2 * MAX_REVISED_WORDS;
 
-export const createAlignmentHistory = (aligner, recoveryIndex, cursorToken) => {
-  let baseState = aligner.createState(cursorToken);
-  // One `{ word, key, state }` per heard word; `state` is the alignment after that word.
-  let steps = [];
+/** Returns the recovery key that starts at `words[index]`, or null until enough was heard. */
+const getRecoveryKey = (words, index) => {
+  let sounds = '';
+  for (let next = index; next < words.length; next += 1) {
+    sounds += words[next].sounds;
+    if (sounds.length >= KEY_LENGTH) {
+      return sounds.slice(0, KEY_LENGTH);
+    }
+  }
+  return null;
+};
+
+/**
+ * Keeps the alignment after each recent word, starting at `cursorToken`, so that a
+ * revised hypothesis realigns only the words that changed.
+ */
+export const createAlignmentHistory = (
+  { alignWord, recoveryIndex },
+  cursorToken,
+) => {
+  // One `{ word, key, state }` for each heard word, and the state before the first of them.
+  const steps = [];
+  let baseState = createInitialState(cursorToken);
 
   const getState = () => steps.at(-1)?.state ?? baseState;
+  const getWords = () => steps.map(step => step.word);
 
-  const getKey = (words, index) => {
-    const sounds = words
-      .slice(index, index + I.key)
-      .map(word => word.sounds)
-      .join('');
-    return sounds.length < I.key ? null : sounds.slice(0, I.key);
-  };
-
-  const alignWord = (word, key) => {
-    const previous = getState();
-    const state = aligner.alignWord(previous, word.sounds, []);
+  // The index is searched only when nothing in the window fits.
+  const computeNextState = ({ sounds }, key) => {
+    const previousState = getState();
+    if (sounds === '') {
+      return previousState;
+    }
+    const state = alignWord(previousState, sounds, []);
     if (state.isMatch || key === null) {
       return state;
     }
-    const distantTokens = recoveryIndex.findTokens(key, previous.cursorToken);
+    const distantTokens = recoveryIndex.findTokens(key, state.cursorToken);
     return distantTokens.length === 0
       ? state
-      : aligner.alignWord(previous, word.sounds, distantTokens);
+      : alignWord(previousState, sounds, distantTokens);
   };
 
-  const applyRevision = ({ removedCount, addedWords }) => {
-    const keptSteps = steps.slice(0, Math.max(0, steps.length - removedCount));
-    const words = [...keptSteps.map(step => step.word), ...addedWords];
-    const staleIndex = keptSteps.findIndex(
-      (step, index) => !step.state.isMatch && step.key !== getKey(words, index),
+  /** Replaces the last `removedCount` heard words with `addedWords`. */
+  const replaceWords = (removedCount, addedWords) => {
+    steps.length = Math.max(0, steps.length - removedCount);
+    const words = [...getWords(), ...addedWords];
+
+    // A key extends into later words, so new speech can complete an earlier word's key.
+    const staleIndex = steps.findIndex(
+      ({ key, state }, index) =>
+        !state.isMatch && key !== getRecoveryKey(words, index),
     );
-    steps = staleIndex < 0 ? keptSteps : keptSteps.slice(0, staleIndex);
-    for (let index = steps.length; index < words.length; index += 1) {
-      const key = getKey(words, index);
-      steps.push({
-        word: words[index],
-        key,
-        state: alignWord(words[index], key),
-      });
+    if (staleIndex >= 0) {
+      steps.length = staleIndex;
     }
-    while (steps.length > 2 * H.max) {
+
+    for (let index = steps.length; index < words.length; index += 1) {
+      const word = words[index];
+      const key = getRecoveryKey(words, index);
+      steps.push({ word, key, state: computeNextState(word, key) });
+    }
+    while (steps.length > MAX_STEP_COUNT) {
       baseState = steps.shift().state;
     }
   };
 
-  const moveCursor = tokenIndex => {
-    steps.at(-1).state = { ...aligner.createState(tokenIndex), isMatch: true };
-  };
-
-  return {
-    applyRevision,
-    getState,
-    moveCursor,
-    getWords: () => steps.map(step => step.word),
-  };
+  return { getState, getWords, replaceWords };
 };

@@ -1,8 +1,26 @@
 import { createSoundScorer, getMatchScore } from './soundScores.js';
 
-export const B = { ins: 1.4, beam: 24, slack: 1.5, mid: 0.7 };
+export const COSTS = {
+  // A heard sound that the script does not have.
+  insertion: 1.4,
+  // A heard word that ends inside a script word.
+  splitWord: 1,
+};
+// A path is dropped when it falls this far below the best path or below its own start.
+export const BEAM = { belowBest: 20, belowEntry: 1.5 };
 
+/**
+ * One alignment of the recent speech with the script.
+ *
+ * @typedef {object} Path
+ * @property {SoundNode} node The last script sound that it reached.
+ * @property {number} score
+ * @property {Entry} entry Where it joined the script.
+ */
+
+/** Adds a path to `paths`, which keeps only the best one for each node. */
 const addPath = (paths, node, score, entry) => {
+  // `pathIndex` replaces a Map lookup in the innermost loop. A stale value fails the comparison.
   const existing = paths[node.pathIndex];
   if (existing === undefined || existing.node !== node) {
     node.pathIndex = paths.length;
@@ -13,26 +31,33 @@ const addPath = (paths, node, score, entry) => {
   }
 };
 
+/**
+ * Creates a Viterbi beam search over `graph`. The returned `extendPaths(state, entries,
+ * sounds)` aligns the `sounds` of one heard word, both by continuing the paths of `state`
+ * and by starting one at each of `entries`, and returns the surviving paths.
+ */
 export const createBeamSearch = (graph, profile) => {
   const getSubstitutionScores = createSoundScorer(profile.nearSounds);
 
+  // Indexed loops, because iterators are several times slower without a JIT.
   const consumeSound = (paths, sound, minScore) => {
     const matchScore = getMatchScore(sound);
     const substitutionScores = getSubstitutionScores(sound);
     const nextPaths = [];
     for (let pathIndex = 0; pathIndex < paths.length; pathIndex += 1) {
       const { node, score, entry } = paths[pathIndex];
-      const threshold = Math.max(minScore, entry.score - B.slack);
-      if (score - B.ins > threshold) {
-        addPath(nextPaths, node, score - B.ins, entry);
+      const threshold = Math.max(minScore, entry.score - BEAM.belowEntry);
+      if (score - COSTS.insertion > threshold) {
+        addPath(nextPaths, node, score - COSTS.insertion, entry);
       }
-      const arcs = node.arcs ?? graph.getArcs(node);
+      const arcs = graph.getArcs(node);
       for (let arcIndex = 0; arcIndex < arcs.length; arcIndex += 1) {
         const { target, cost } = arcs[arcIndex];
         const gain =
           target.sound === sound
             ? matchScore
             : substitutionScores[target.soundClass];
+        // A deletion is considered only before a sound that matches.
         if ((cost === 0 || gain > 0) && score + gain - cost > threshold) {
           addPath(nextPaths, target, score + gain - cost, entry);
         }
@@ -45,30 +70,27 @@ export const createBeamSearch = (graph, profile) => {
     const matchScore = getMatchScore(sound);
     const substitutionScores = getSubstitutionScores(sound);
     entries.forEach(entry => {
-      entry.firstNodes.forEach(node => {
+      for (let index = 0; index < entry.firstNodes.length; index += 1) {
+        const node = entry.firstNodes[index];
         const gain =
           node.sound === sound
             ? matchScore
             : substitutionScores[node.soundClass];
-        if (gain > -B.slack) {
-          addPath(paths, node, entry.score + gain, entry);
-        }
-      });
+        addPath(paths, node, entry.score + gain, entry);
+      }
     });
   };
 
-  return (previousPaths, entries, sounds, bestScore) => {
-    let paths = previousPaths;
-    for (let index = 0; index < sounds.length; index += 1) {
-      const sound = sounds.charCodeAt(index);
-      paths = consumeSound(paths, sound, bestScore - B.beam);
-      if (index === 0) {
-        startPaths(paths, entries, sound);
-      }
+  return (state, entries, sounds) => {
+    const minScore = state.bestScore - BEAM.belowBest;
+    let paths = consumeSound(state.paths, sounds.charCodeAt(0), minScore);
+    startPaths(paths, entries, sounds.charCodeAt(0));
+    for (let index = 1; index < sounds.length; index += 1) {
+      paths = consumeSound(paths, sounds.charCodeAt(index), minScore);
     }
     if (profile.hasReliableSpacing) {
       paths.forEach(path => {
-        path.score -= path.node.isWordEnd ? 0 : B.mid;
+        path.score -= path.node.isWordEnd ? 0 : COSTS.splitWord;
       });
     }
     return paths;

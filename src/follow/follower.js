@@ -1,104 +1,160 @@
+import { clampToRange } from '../utils/range.js';
 import { createAligner } from './aligner.js';
 import { createAlignmentHistory } from './alignmentHistory.js';
-import { LANGUAGE_PROFILES } from './languages/index.js';
-import { createLexicon } from './lexicon.js';
+import { isMisheardEnding } from './ending.js';
+import { createFollowContext } from './followContext.js';
 import { findLockMatches } from './lock.js';
+import { SAME_POSITION_TOKENS, getOffScriptMargin } from './moveRules.js';
 import { createRecoveryIndex } from './recoveryIndex.js';
 import { WINDOW } from './searchWindow.js';
 import { createUtteranceTracker } from './utterance.js';
 
+// The follower returns to rest after this long without a match.
 const LOCK_TIMEOUT_MS = 8000;
-export const F = { minBack: 3 };
+// A reader who repeats fewer tokens catches up at once, so moving back would only bounce.
+const MIN_BACKWARD_TOKENS = 6;
+// Recognizers output shorter utterances, such as "the", in silence.
+const MIN_UTTERANCE_SOUNDS = 3;
 
-/** Creates a follower, which turns recognizer hypotheses into a cursor in `parsedScript`. */
+/**
+ * Creates a follower, which turns recognizer hypotheses into a cursor: the index of the
+ * last token spoken, or -1 before the first. docs/following.md explains the method.
+ *
+ * @param {ParsedScript} parsedScript
+ * @param {{ language: string, cursorToken?: number, followRetakes?: boolean }} options
+ */
 export const createFollower = (
   parsedScript,
   { language, cursorToken: initialToken = -1, followRetakes = false },
 ) => {
-  const profile = LANGUAGE_PROFILES[language];
-  const lexicon = createLexicon(parsedScript, profile);
-  const context = { parsedScript, profile, lexicon, followRetakes };
-  const aligner = createAligner(context);
+  const context = createFollowContext(parsedScript, {
+    language,
+    followRetakes,
+  });
+  const { lexicon, finalToken } = context;
+  const alignWord = createAligner(context);
   const recoveryIndex = createRecoveryIndex(parsedScript, lexicon);
   const utterance = createUtteranceTracker();
-  const lastRequiredToken = parsedScript.tokens.isOptional.lastIndexOf(0);
 
-  let cursorToken = initialToken;
-  let history = createAlignmentHistory(aligner, recoveryIndex, cursorToken);
-  let lastMatchMs = -Infinity;
-  let isMatch = false;
+  let cursorToken;
+  let history;
+  let isMatch;
+  let lastMatchMs;
+  let lastSpeechMs = -Infinity;
 
-  const unlock = () => {
-    history = createAlignmentHistory(aligner, recoveryIndex, cursorToken);
-    lastMatchMs = -Infinity;
+  const restartAlignment = () => {
+    history = createAlignmentHistory({ alignWord, recoveryIndex }, cursorToken);
     isMatch = false;
+    lastMatchMs = -Infinity;
   };
 
+  /** Moves the cursor and returns to rest. The words heard so far no longer count. */
+  const setCursor = tokenIndex => {
+    cursorToken = clampToRange(tokenIndex, {
+      min: -1,
+      max: parsedScript.tokens.count - 1,
+    });
+    utterance.discardHeardWords();
+    restartAlignment();
+  };
+
+  /** Returns to rest after the recognizer was restarted. */
+  const resetHypothesis = () => {
+    utterance.endUtterance();
+    restartAlignment();
+  };
+
+  /** Moves the cursor to the alignment's position. Returns whether the speech matched. */
+  const followAlignment = () => {
+    const state = history.getState();
+    const backwardCount = cursorToken - state.cursorToken;
+    if (backwardCount > WINDOW.behind && !followRetakes) {
+      return false;
+    }
+    const isFirstMatch = lastMatchMs === -Infinity;
+    const minBackwardCount = isFirstMatch ? 1 : MIN_BACKWARD_TOKENS;
+    if (
+      backwardCount < 0 ||
+      (state.isMatch && backwardCount >= minBackwardCount)
+    ) {
+      cursorToken = state.cursorToken;
+    }
+    return state.isMatch;
+  };
+
+  /** Leaves rest if the speech meets the lock's rule. Returns whether it did. */
   const acquireLock = () => {
     const state = history.getState();
-    const matches = findLockMatches(
-      context,
-      history.getWords(),
-      state.cursorToken,
-    );
+    const matches = findLockMatches(context, history.getWords(), cursorToken);
+    const confirmsAlignment = ({ tokenIndex }) =>
+      Math.abs(tokenIndex - state.cursorToken) <= SAME_POSITION_TOKENS;
     if (
-      state.isMatch &&
-      matches.some(match => Math.abs(match.tokenIndex - state.cursorToken) <= 3)
+      state.isLongMatch ||
+      (state.isMatch && matches.some(confirmsAlignment))
     ) {
-      return true;
+      return followAlignment();
     }
-    const match = matches.find(each => each.isCurrent && each.score > 0);
+
+    const minScore = getOffScriptMargin(state.pendingSoundCount);
+    const match = matches.find(
+      ({ includesLastWord, score }) => includesLastWord && score > minScore,
+    );
     if (match) {
-      history.moveCursor(match.tokenIndex);
+      setCursor(match.tokenIndex);
     }
     return match !== undefined;
   };
 
+  const isNoise = text =>
+    !text.includes(' ') &&
+    lexicon
+      .getHeardWords(text)
+      .every(word => word.sounds.length < MIN_UTTERANCE_SOUNDS) &&
+    history.getState().cursorToken < finalToken;
+
+  /**
+   * Processes `text`, the whole hypothesis of the current utterance. `isMatch` tells whether
+   * the latest speech fits the script, and `isFinished` whether no required token remains.
+   * @returns {{ cursorToken: number, isMatch: boolean, isFinished: boolean }}
+   */
   const processHypothesis = (text, isFinal, timeMs) => {
-    const { removedCount, addedTexts } = utterance.computeRevision(
+    const { removedTexts, addedTexts } = utterance.applyHypothesis(
       text,
       isFinal,
     );
-    history.applyRevision({
-      removedCount,
-      addedWords: addedTexts.map(lexicon.getWord),
-    });
-    if (addedTexts.length > 0) {
-      const isLocked = timeMs - lastMatchMs <= LOCK_TIMEOUT_MS || acquireLock();
-      const state = history.getState();
-      isMatch = isLocked && state.isMatch;
-      if (isMatch) {
-        lastMatchMs = timeMs;
-      }
-      const back = cursorToken - state.cursorToken;
-      if (
-        isLocked &&
-        (back < 0 ||
-          (isMatch &&
-            back >= F.minBack &&
-            (followRetakes || back <= WINDOW.behind)))
-      ) {
-        cursorToken = state.cursorToken;
-      }
+    if (timeMs - lastSpeechMs > LOCK_TIMEOUT_MS) {
+      restartAlignment();
     }
-    return {
-      cursorToken,
-      isMatch,
-      isFinished: cursorToken >= lastRequiredToken,
-    };
+    history.replaceWords(
+      removedTexts.flatMap(lexicon.getHeardWords).length,
+      addedTexts.flatMap(lexicon.getHeardWords),
+    );
+
+    const isLocked = () => timeMs - lastMatchMs <= LOCK_TIMEOUT_MS;
+    if (addedTexts.length > 0) {
+      isMatch = isLocked()
+        ? !isNoise(text) && followAlignment()
+        : acquireLock();
+      lastMatchMs = isMatch ? timeMs : lastMatchMs;
+      lastSpeechMs = timeMs;
+    }
+    if (
+      isFinal &&
+      isLocked() &&
+      !isNoise(text) &&
+      isMisheardEnding(context, history.getState())
+    ) {
+      cursorToken = finalToken;
+      isMatch = true;
+    }
+    return { cursorToken, isMatch, isFinished: cursorToken >= finalToken };
   };
 
+  setCursor(initialToken);
   return {
     processHypothesis,
-    setCursor: tokenIndex => {
-      cursorToken = tokenIndex;
-      utterance.discardHeardWords();
-      unlock();
-    },
-    resetHypothesis: () => {
-      utterance.reset();
-      unlock();
-    },
+    setCursor,
+    resetHypothesis,
     buildIndexSlice: recoveryIndex.buildSlice,
   };
 };

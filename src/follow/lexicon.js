@@ -6,6 +6,7 @@ const CACHE_SIZE = 4096;
 const MAX_TOKEN_LENGTH = 48;
 
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu;
+const DIGIT = /[0-9０-９]/;
 // A symbol that stands alone is not a token, so it is read with the adjacent one.
 const PRECEDING_CURRENCY = /^[$€£¥₩] \d/;
 const FOLLOWING_SYMBOL = /^ [%$€£&+=°]/;
@@ -25,11 +26,12 @@ const getSpokenText = ({ text, tokens }, tokenIndex) => {
 };
 
 /**
- * Creates the cached pronunciations for `parsedScript` in one language.
+ * Creates the cached pronunciations for `parsedScript` in the language of `profile`.
+ * A Word is `{ norm, sounds }`.
  *
- * - `getWord(text)` returns a Word, `{ norm, sounds }`.
  * - `getReadings(tokenIndex)` returns each way to say the token as `{ words, sounds }`,
  *   the most usual first.
+ * - `getHeardWords(text)` returns the Words for one word of recognizer output.
  */
 export const createLexicon = (parsedScript, profile) => {
   const getWord = memoizeBounded(
@@ -40,18 +42,26 @@ export const createLexicon = (parsedScript, profile) => {
     CACHE_SIZE,
   );
 
+  const buildReading = phrase => {
+    const words = splitWords(phrase).map(getWord);
+    return { words, sounds: words.map(word => word.sounds).join('') };
+  };
+
   const getTextReadings = memoizeBounded(
-    text =>
-      spellToken(text, profile.spokenForms).map(phrase => {
-        const words = splitWords(phrase).map(getWord);
-        return { words, sounds: words.map(word => word.sounds).join('') };
-      }),
+    text => spellToken(text, profile.spokenForms).map(buildReading),
     CACHE_SIZE,
   );
 
-  return {
-    getWord,
-    getReadings: tokenIndex =>
-      getTextReadings(getSpokenText(parsedScript, tokenIndex)),
+  const getReadings = tokenIndex =>
+    getTextReadings(getSpokenText(parsedScript, tokenIndex));
+
+  // The Korean model writes some numerals as digits.
+  const getHeardWords = text => {
+    const boundedText = text.slice(0, MAX_TOKEN_LENGTH);
+    return DIGIT.test(boundedText)
+      ? getTextReadings(boundedText)[0].words
+      : [getWord(boundedText)];
   };
+
+  return { getReadings, getHeardWords };
 };

@@ -1,83 +1,119 @@
-import { listWindowTokens } from './searchWindow.js';
-
 const RECENT_UNIT_COUNT = 6;
 const MIN_MATCH_COUNT = 3;
 const MAX_GAP = 2;
 const GRAM_LENGTH = 3;
-export const L = { gap: 1.5, log: 2.5, base: 2 };
 
-const toGrams = units => {
-  const characters = units.flatMap(unit =>
-    [...unit.text].map(text => ({ ...unit, text })),
-  );
-  return characters.slice(GRAM_LENGTH - 1).map((last, index) => ({
-    ...last,
-    text: characters
-      .slice(index, index + GRAM_LENGTH)
-      .map(({ text }) => text)
-      .join(''),
-  }));
+// A match scores one point for each letter, less these costs.
+export const LOCK_COSTS = { gap: 1.5, perLogWord: 2.5 };
+
+/** Converts word units to character 3-grams, each with the token of its last character. */
+const buildGrams = wordUnits => {
+  const grams = [];
+  let text = '';
+  for (const { text: word, token } of wordUnits) {
+    for (const character of word) {
+      text = (text + character).slice(-GRAM_LENGTH);
+      grams.push({ text, token });
+    }
+  }
+  return grams.slice(GRAM_LENGTH - 1);
 };
 
-export const findLockMatches = (
-  { parsedScript, profile, lexicon },
-  heardWords,
-  cursorToken,
-) => {
-  const toUnits = units =>
-    profile.hasReliableSpacing ? units : toGrams(units);
-  const heardUnits = toUnits(
-    heardWords.map(word => ({ text: word.norm })),
-  ).slice(-RECENT_UNIT_COUNT);
-  const heardText = heardWords.map(word => word.norm).join('');
-  const countHeard = ({ words }) =>
+/** Returns the reading with the most letters in `heardText`, less the words not in it. */
+const selectReading = (readings, heardText) => {
+  const scoreReading = ({ words }) =>
     words.reduce(
-      (sum, word) =>
-        sum + (heardText.includes(word.norm) ? word.norm.length : 0),
+      (sum, { norm }) => sum + (heardText.includes(norm) ? norm.length : -1),
       0,
     );
-  const scriptUnits = toUnits(
-    listWindowTokens(parsedScript, cursorToken).flatMap(
-      ({ tokenIndex, distance }) =>
-        lexicon
-          .getReadings(tokenIndex)
-          .reduce((best, reading) =>
-            countHeard(reading) > countHeard(best) ? reading : best,
-          )
-          .words.map(word => ({ text: word.norm, tokenIndex, distance })),
-    ),
+  return readings.reduce((best, reading) =>
+    scoreReading(reading) > scoreReading(best) ? reading : best,
   );
-  const chains = [];
-  heardUnits.forEach((heardUnit, heardIndex) => {
-    scriptUnits.forEach(({ text, tokenIndex, distance }, scriptIndex) => {
-      if (text !== heardUnit.text) return;
-      const link = { heardIndex, scriptIndex, tokenIndex };
-      for (const chain of [...chains]) {
-        const heardGap = heardIndex - chain.heardIndex - 1;
-        const scriptGap = scriptIndex - chain.scriptIndex - 1;
-        if (
-          Math.min(heardGap, scriptGap) >= 0 &&
-          Math.max(heardGap, scriptGap) <= MAX_GAP
-        ) {
-          chains.push({
-            ...link,
-            count: chain.count + 1,
-            score: chain.score + text.length - L.gap * (heardGap + scriptGap),
-          });
-        }
-      }
-      chains.push({
-        ...link,
-        count: 1,
-        score: text.length - L.base - L.log * Math.log(1 + Math.abs(distance)),
+};
+
+/**
+ * Returns the best scores of the chains of 1, 2, and 3 or more matched units that end at
+ * `scriptIndex`, without that unit's own letters.
+ * @param {Map[]} previousRows For each earlier heard unit, its scores by script index.
+ */
+const scoreChains = (previousRows, scriptIndex, distance) => {
+  const scores = new Array(MIN_MATCH_COUNT).fill(-Infinity);
+  scores[0] = -LOCK_COSTS.perLogWord * Math.log(1 + Math.abs(distance));
+  for (let heardGap = 0; heardGap <= MAX_GAP; heardGap += 1) {
+    for (let scriptGap = 0; scriptGap <= MAX_GAP; scriptGap += 1) {
+      const gapCost = LOCK_COSTS.gap * (heardGap + scriptGap);
+      const previousScores = previousRows
+        .at(-1 - heardGap)
+        ?.get(scriptIndex - 1 - scriptGap);
+      previousScores?.forEach((score, index) => {
+        const nextIndex = Math.min(index + 1, MIN_MATCH_COUNT - 1);
+        scores[nextIndex] = Math.max(scores[nextIndex], score - gapCost);
       });
+    }
+  }
+  return scores;
+};
+
+const matchUnits = (heardUnits, scriptUnits) => {
+  const rows = [];
+  const matches = [];
+  for (const heardUnit of heardUnits) {
+    const row = new Map();
+    scriptUnits.forEach(({ text, token }, scriptIndex) => {
+      if (text !== heardUnit.text) {
+        return;
+      }
+      const scores = scoreChains(rows, scriptIndex, token.distance).map(
+        score => score + text.length,
+      );
+      row.set(scriptIndex, scores);
+      if (scores.at(-1) > -Infinity) {
+        matches.push({
+          tokenIndex: token.tokenIndex,
+          score: scores.at(-1),
+          includesLastWord: heardUnit === heardUnits.at(-1),
+        });
+      }
     });
+    rows.push(row);
+  }
+  return matches;
+};
+
+/**
+ * Applies the rule that takes the follower out of rest: 3 of the last 6 heard words occur
+ * in order in the window around `cursorToken`, with gaps of at most 2. Languages without
+ * reliable spacing use character 3-grams instead of words.
+ *
+ * @returns {{ tokenIndex: number, score: number, includesLastWord: boolean }[]} The last
+ *   token of each match, the one with the most evidence for its distance first.
+ */
+export const findLockMatches = (context, heardWords, cursorToken) => {
+  const { parsedScript, profile, lexicon, searchWindow } = context;
+  const buildUnits = wordUnits =>
+    profile.hasReliableSpacing ? wordUnits : buildGrams(wordUnits);
+  const recentWords = heardWords.slice(-(RECENT_UNIT_COUNT + GRAM_LENGTH));
+  const heardText = recentWords.map(word => word.norm).join('');
+  const heardUnits = buildUnits(
+    recentWords.map(word => ({ text: word.norm })),
+  ).slice(-RECENT_UNIT_COUNT);
+
+  const wordUnits = searchWindow.listTokens(cursorToken).flatMap(token => {
+    const { words } = selectReading(
+      lexicon.getReadings(token.tokenIndex),
+      heardText,
+    );
+    return words.map(word => ({ text: word.norm, token }));
   });
-  return chains
-    .filter(chain => chain.count >= MIN_MATCH_COUNT)
-    .map(chain => ({
-      ...chain,
-      isCurrent: chain.heardIndex === heardUnits.length - 1,
-    }))
-    .sort((a, b) => b.score - a.score);
+  // A cue or heading that the reader passes over is not a gap.
+  const requiredUnits = wordUnits.filter(
+    ({ token }) => !parsedScript.tokens.isOptional[token.tokenIndex],
+  );
+  const variants =
+    requiredUnits.length < wordUnits.length
+      ? [wordUnits, requiredUnits]
+      : [wordUnits];
+  return variants
+    .flatMap(variant => matchUnits(heardUnits, buildUnits(variant)))
+    .sort((left, right) => right.score - left.score);
 };

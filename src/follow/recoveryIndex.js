@@ -1,7 +1,7 @@
 import { findLastIndexAtMost } from '../utils/binarySearch.js';
 
 /** A token's key is this many sounds, starting at the token's first sound. */
-export const I = { key: 6 };
+export const KEY_LENGTH = 6;
 
 const HASH_MODULUS = 16_777_213;
 const HASH_MULTIPLIER = 61;
@@ -13,7 +13,7 @@ const MAX_PROBES_PER_DIRECTION = 64;
 
 const hashKey = sounds => {
   let hash = 0;
-  for (let index = 0; index < I.key; index += 1) {
+  for (let index = 0; index < KEY_LENGTH; index += 1) {
     hash = (hash * HASH_MULTIPLIER + sounds.charCodeAt(index)) % HASH_MODULUS;
   }
   return hash;
@@ -54,7 +54,7 @@ export const createRecoveryIndex = ({ tokens }, lexicon) => {
       incompleteKeys.forEach(key => {
         key.sounds += sounds;
       });
-      while (incompleteKeys[0]?.sounds.length >= I.key) {
+      while (incompleteKeys[0]?.sounds.length >= KEY_LENGTH) {
         insertToken(incompleteKeys.shift());
       }
       nextToken += 1;

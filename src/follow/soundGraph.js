@@ -1,54 +1,84 @@
 import { isSentenceBoundary } from '../script/sentenceBoundary.js';
 import { findBlockOfToken, getTokenText } from '../script/tokens.js';
 import { memoizeBounded } from '../utils/boundedCache.js';
-import { findRequiredToken } from './searchWindow.js';
 import { getSoundClass } from './soundScores.js';
 
-const CACHE_SIZE = 1024;
-export const G = { maxSkip: 3, open: 1.4, ext: 1.0, credit: 0.5 };
-// Bounds the recursion through consecutive tokens that have no sound.
+/** The cost of script sounds that were not heard, and how many can be missing in a row. */
+export const DELETION = { firstCost: 1.4, nextCost: 0.7, maxCount: 3 };
+// A token counts as spoken once this share of its sounds was heard.
+const SPOKEN_SHARE = 0.3;
+// Bounds the recursion through consecutive tokens that need no sound.
 const MAX_SILENT_TOKENS = 3;
+const CACHE_SIZE = 1024;
 
-export const createSoundGraph = (parsedScript, lexicon) => {
+/**
+ * One sound of one reading of a token.
+ *
+ * @typedef {object} SoundNode
+ * @property {number} sound A character code.
+ * @property {number} soundClass
+ * @property {number} tokenIndex
+ * @property {number} cursorToken The last token spoken when this sound was heard.
+ * @property {number} pendingSoundCount The sounds after `cursorToken`, up to this one.
+ * @property {boolean} isWordEnd
+ * @property {SoundNode|null} next The next sound of the same reading.
+ * @property {Array|null} arcs The cached result of `getArcs`.
+ * @property {number} pathIndex Working storage of the beam search.
+ */
+
+/** Returns the first SoundNode of a linked list for `reading`, or null if it is silent. */
+const buildNodes = ({ sounds, words }, tokenIndex, spokenShare) => {
+  const wordEnds = [];
+  words.forEach(word =>
+    wordEnds.push((wordEnds.at(-1) ?? 0) + word.sounds.length),
+  );
+
+  let next = null;
+  for (let length = sounds.length; length > 0; length -= 1) {
+    const sound = sounds.charCodeAt(length - 1);
+    const isSpoken = length >= spokenShare * sounds.length;
+    next = {
+      sound,
+      soundClass: getSoundClass(sound),
+      tokenIndex,
+      cursorToken: isSpoken ? tokenIndex : tokenIndex - 1,
+      pendingSoundCount: isSpoken ? 0 : length,
+      isWordEnd: wordEnds.includes(length),
+      next,
+      arcs: null,
+      pathIndex: 0,
+    };
+  }
+  return next;
+};
+
+const getDeletionCost = count =>
+  count === 0 ? 0 : DELETION.firstCost + DELETION.nextCost * (count - 1);
+
+/** Creates the graph of every way to say the script. Only the parts in use are built. */
+export const createSoundGraph = ({
+  parsedScript,
+  lexicon,
+  searchWindow,
+  finalToken,
+}) => {
   const { count, isOptional } = parsedScript.tokens;
-  const lastRequiredToken = isOptional.lastIndexOf(0);
 
-  const buildChain = (tokenIndex, { sounds, words }) => {
-    const spokenLength =
-      tokenIndex === lastRequiredToken
-        ? sounds.length
-        : sounds.length * G.credit;
-    let total = 0;
-    const wordEnds = words.map(word => (total += word.sounds.length));
-    let next = null;
-    for (let length = sounds.length; length > 0; length -= 1) {
-      const sound = sounds.charCodeAt(length - 1);
-      const isSpoken = length >= spokenLength;
-      next = {
-        sound,
-        soundClass: getSoundClass(sound),
-        tokenIndex,
-        spokenToken: isSpoken ? tokenIndex : tokenIndex - 1,
-        pendingSoundCount: isSpoken ? 0 : length,
-        isWordEnd: wordEnds.includes(length),
-        next,
-        arcs: null,
-        pathIndex: 0,
-      };
-    }
-    return next;
-  };
+  const isOptionalBoundary = tokenIndex =>
+    isOptional[tokenIndex] !== isOptional[tokenIndex - 1];
 
+  /** Returns `{ firstNodes, canBeSilent, isSentenceStart }` for a token. */
   const getToken = memoizeBounded(tokenIndex => {
-    const chains = lexicon
+    // The final token ends playback, so it must be heard to its end.
+    const spokenShare = tokenIndex === finalToken ? 1 : SPOKEN_SHARE;
+    const firstNodes = lexicon
       .getReadings(tokenIndex)
-      .map(reading => buildChain(tokenIndex, reading));
+      .map(reading => buildNodes(reading, tokenIndex, spokenShare));
     return {
-      firstNodes: chains.filter(node => node !== null),
-      canBeSilent: chains.includes(null),
+      firstNodes: firstNodes.filter(node => node !== null),
+      canBeSilent: firstNodes.includes(null),
       isSentenceStart:
-        tokenIndex === 0 ||
-        isOptional[tokenIndex] !== isOptional[tokenIndex - 1] ||
+        isOptionalBoundary(tokenIndex) ||
         findBlockOfToken(parsedScript, tokenIndex) !==
           findBlockOfToken(parsedScript, tokenIndex - 1) ||
         isSentenceBoundary(
@@ -58,41 +88,46 @@ export const createSoundGraph = (parsedScript, lexicon) => {
     };
   }, CACHE_SIZE);
 
-  const listFirstNodes = (tokenIndex, silentCount = 0) => {
+  /** Lists the sounds that can come first when `tokenIndex` is the next token. */
+  const listFirstNodes = (tokenIndex, silentCount) => {
     if (tokenIndex >= count || silentCount > MAX_SILENT_TOKENS) {
       return [];
     }
     const { firstNodes, canBeSilent } = getToken(tokenIndex);
-    return [
-      ...firstNodes,
-      ...(canBeSilent ? listFirstNodes(tokenIndex + 1, silentCount + 1) : []),
-      ...(isOptional[tokenIndex]
-        ? listFirstNodes(
-            findRequiredToken(parsedScript, tokenIndex),
-            silentCount + 1,
-          )
-        : []),
-    ];
+    const alternativeToken = canBeSilent
+      ? tokenIndex + 1
+      : searchWindow.findRequiredToken(tokenIndex);
+    return alternativeToken === tokenIndex
+      ? firstNodes
+      : [...firstNodes, ...listFirstNodes(alternativeToken, silentCount + 1)];
   };
 
-  const collectArcs = (node, skippedCount, arcs) => {
-    const successors = node.next
+  const collectArcs = (node, deletionCount, arcs) => {
+    const targets = node.next
       ? [node.next]
-      : listFirstNodes(node.tokenIndex + 1);
-    for (const target of successors) {
-      arcs.push({
-        target,
-        cost: skippedCount === 0 ? 0 : G.open + G.ext * (skippedCount - 1),
-      });
-      if (skippedCount < G.maxSkip) {
-        collectArcs(target, skippedCount + 1, arcs);
-      }
+      : listFirstNodes(node.tokenIndex + 1, 0);
+    // A deletion next to a cue would let one stray sound carry the cursor across the cue.
+    const maxCount =
+      !node.next && isOptionalBoundary(node.tokenIndex + 1)
+        ? 0
+        : DELETION.maxCount;
+    if (deletionCount > maxCount) {
+      return;
     }
-    return arcs;
+    targets.forEach(target => {
+      arcs.push({ target, cost: getDeletionCost(deletionCount) });
+      if (deletionCount < maxCount) {
+        collectArcs(target, deletionCount + 1, arcs);
+      }
+    });
   };
 
+  /** Returns the sounds that can be heard after `node`, as `{ target, cost }`. */
   const getArcs = node => {
-    node.arcs ??= collectArcs(node, 0, []);
+    if (node.arcs === null) {
+      node.arcs = [];
+      collectArcs(node, 0, node.arcs);
+    }
     return node.arcs;
   };
 

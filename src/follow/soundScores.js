@@ -8,7 +8,7 @@ export const SOUND_SCORES = {
   nearConsonant: 0.4,
   otherVowel: 0,
   // One side is a kanji, which may or may not be pronounced like the other side.
-  unknown: -0.4,
+  unknown: -0.2,
   mismatch: -1.4,
 };
 

@@ -1,69 +1,60 @@
-import { H } from './alignmentHistory.js';
 import { splitWords } from './lexicon.js';
+
+/** Changes to words older than this are ignored, which bounds the work for one hypothesis. */
+export const MAX_REVISED_WORDS = 8;
 
 const countLetters = texts => texts.reduce((sum, text) => sum + text.length, 0);
 
-/** Returns how many leading `texts` lie mostly within the first `letterCount` letters. */
-const countWordsWithin = (texts, letterCount) => {
-  let wordCount = 0;
+/**
+ * Returns how many of `texts` lie mostly within their first `letterCount` letters.
+ * Positions are kept in letters because a revision can split or join words.
+ */
+const countTextsWithin = (texts, letterCount) => {
+  let textCount = 0;
   let offset = 0;
   while (
-    wordCount < texts.length &&
-    offset + texts[wordCount].length / 2 <= letterCount
+    textCount < texts.length &&
+    offset + texts[textCount].length / 2 <= letterCount
   ) {
-    offset += texts[wordCount].length;
-    wordCount += 1;
+    offset += texts[textCount].length;
+    textCount += 1;
   }
-  return wordCount;
+  return textCount;
 };
 
+const diffTexts = (previousTexts, texts) => {
+  let commonCount = 0;
+  while (
+    commonCount < texts.length &&
+    texts[commonCount] === previousTexts[commonCount]
+  ) {
+    commonCount += 1;
+  }
+  const keptCount = Math.max(
+    commonCount,
+    previousTexts.length - MAX_REVISED_WORDS,
+  );
+  const keptLetterCount = countLetters(previousTexts.slice(0, keptCount));
+  return {
+    removedTexts: previousTexts.slice(keptCount),
+    addedTexts: texts.slice(countTextsWithin(texts, keptLetterCount)),
+  };
+};
+
+/** Tracks the recognizer's current utterance, whose whole text every hypothesis repeats. */
 export const createUtteranceTracker = () => {
   let currentTexts = [];
   let discardedLetterCount = 0;
-  let previousFinalText = null;
+  let previousFinal = null;
 
-  const reset = () => {
+  /** Makes the next hypothesis the start of a new utterance. */
+  const endUtterance = () => {
     currentTexts = [];
     discardedLetterCount = 0;
-    previousFinalText = null;
+    previousFinal = null;
   };
 
-  const computeRevision = (text, isFinal) => {
-    if (isFinal && text === previousFinalText) {
-      return { removedCount: 0, addedTexts: [] };
-    }
-    const texts = splitWords(text);
-    const before = currentTexts.slice(
-      countWordsWithin(currentTexts, discardedLetterCount),
-    );
-    const after = texts.slice(countWordsWithin(texts, discardedLetterCount));
-    let common = 0;
-    while (common < before.length && before[common] === after[common]) {
-      common += 1;
-    }
-    const keptCount = Math.max(common, before.length - H.max);
-    const firstAdded =
-      keptCount === common
-        ? common
-        : Math.max(
-            0,
-            countWordsWithin(
-              after,
-              countLetters(after) - countLetters(before.slice(keptCount)),
-            ),
-          );
-    currentTexts = texts;
-    if (isFinal) {
-      reset();
-    }
-    previousFinalText = isFinal ? text : null;
-    return {
-      removedCount: before.length - keptCount,
-      addedTexts: after.slice(firstAdded),
-      wordCount: texts.length,
-    };
-  };
-
+  /** Excludes the words heard so far from all later revisions of this utterance. */
   const discardHeardWords = () => {
     discardedLetterCount = Math.max(
       discardedLetterCount,
@@ -71,5 +62,26 @@ export const createUtteranceTracker = () => {
     );
   };
 
-  return { computeRevision, discardHeardWords, reset };
+  const omitDiscarded = texts =>
+    texts.slice(countTextsWithin(texts, discardedLetterCount));
+
+  /** Returns how `hypothesis` changes the end of the speech: `{ removedTexts, addedTexts }`. */
+  const applyHypothesis = (hypothesis, isFinal) => {
+    if (isFinal && hypothesis === previousFinal) {
+      return { removedTexts: [], addedTexts: [] };
+    }
+    const texts = splitWords(hypothesis);
+    const revision = diffTexts(
+      omitDiscarded(currentTexts),
+      omitDiscarded(texts),
+    );
+    currentTexts = texts;
+    if (isFinal) {
+      endUtterance();
+    }
+    previousFinal = isFinal ? hypothesis : null;
+    return revision;
+  };
+
+  return { applyHypothesis, discardHeardWords, endUtterance };
 };

@@ -1,17 +1,18 @@
 import { toCardinal } from 'n2words/ja-JP';
 import { normalizeWord } from '../../script/normalize.js';
 import { ENGLISH } from './english.js';
+import { KANJI_READINGS } from './kanjiReadings.js';
 import { applyRewriteRules } from './rewriteRules.js';
 
 const FIRST_HIRAGANA_CODE = 0x3041;
 const KATAKANA_OFFSET = 0x60;
 
-// The sounds of ぁ to ゖ in Unicode order: S is "sh" and C is "ch".
+// The sounds of ぁ to ゖ in Unicode order: S is "sh", C is "ch" and Q is the small っ.
 const HIRAGANA_SOUNDS = [
   'a,a,i,i,u,u,e,e,o,o',
   'ka,ga,ki,gi,ku,gu,ke,ge,ko,go',
   'sa,za,Si,ji,su,zu,se,ze,so,zo',
-  'ta,da,Ci,ji,,Cu,zu,te,de,to,do',
+  'ta,da,Ci,ji,Q,Cu,zu,te,de,to,do',
   'na,ni,nu,ne,no',
   'ha,ba,pa,hi,bi,pi,fu,bu,pu,he,be,pe,ho,bo,po',
   'ma,mi,mu,me,mo',
@@ -20,17 +21,19 @@ const HIRAGANA_SOUNDS = [
   'wa,wa,i,e,o,n,bu,ka,ka',
 ].flatMap(row => row.split(','));
 
-// A kanji's reading is unknown, so it stands for itself, repeated to a typical reading's length.
+const KANJI = /\p{Script=Han}/gu;
+// A kanji without a known reading stands for itself, repeated to a typical reading's length.
 const SOUNDS_PER_KANJI = 3;
 
 const SOUND_RULES = [
   [/[a-z]+/g, ENGLISH.foldSounds],
+  [KANJI, kanji => KANJI_READINGS.get(kanji) ?? kanji.repeat(SOUNDS_PER_KANJI)],
   [
     /[ぁ-ゖ]/g,
     kana => HIRAGANA_SOUNDS[kana.charCodeAt(0) - FIRST_HIRAGANA_CODE],
   ],
-  [/ー/g, ''],
-  [/\p{Script=Han}/gu, kanji => kanji.repeat(SOUNDS_PER_KANJI)],
+  // A token is one character, so the vowel that this mark lengthens is not known.
+  [/ー/g, 'U'],
 ];
 
 /** Folds half-width kana to full width, and katakana to hiragana. */

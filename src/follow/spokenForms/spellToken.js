@@ -12,8 +12,8 @@ const CLEANUP_RULES = [
   [/〜/g, '~'],
   // Spanish and Portuguese ordinals: "1.º", "3.er".
   [/(\d)\.(?=[ºª]|er\b)/g, '$1'],
-  // A dot is spoken only inside an address, and a hyphen only before a number.
-  [/\.(?![a-z]{2})|-(?!\d)/g, ' '],
+  // A dot is spoken only inside a number or an address, and a hyphen only before a number.
+  [/\.(?!\d|[a-z]{2})|-(?!\d)/g, ' '],
 ];
 
 const ADDRESS_PREFIX = /(?:https?:\/\/)?www\.|https?:\/\//;
