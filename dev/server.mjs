@@ -39,7 +39,6 @@ const startDevServer = async port => {
     createWebMetroConfig({ server: { port } }),
     {
       host: LOOPBACK_HOST,
-      waitForBundler: true,
       unstable_extraMiddleware: [
         redirectBundleRequest,
         createStaticMiddleware({

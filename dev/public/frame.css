@@ -31,7 +31,6 @@ body {
   position: absolute;
   top: 50%;
   left: 50%;
-  translate: -50% -50%;
   border: 10px solid #0b0d10;
   border-radius: 28px;
   background: var(--panel);

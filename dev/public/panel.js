@@ -147,6 +147,11 @@ for (const checkbox of document.querySelectorAll('[type=checkbox]')) {
 
 window.addEventListener('cuewrendevready', event => {
   controls = event.detail;
+  controls.onMicrophoneChange(isOpen => {
+    if (isOpen) {
+      showMessage('');
+    }
+  });
   applyCheckboxes();
   getElement('app-controls').disabled = false;
 });

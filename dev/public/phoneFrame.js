@@ -15,11 +15,12 @@ export const connectPhoneFrame = ({
     const [width, height] = isLandscape ? sides.reverse() : sides;
     phone.style.width = `${width}px`;
     phone.style.height = `${height}px`;
-    phone.style.scale = Math.min(
+    const scale = Math.min(
       1,
       stage.clientWidth / (width + STAGE_MARGIN),
       stage.clientHeight / (height + STAGE_MARGIN),
     );
+    phone.style.transform = `translate(-50%, -50%) scale(${scale})`;
   };
 
   sizeSelect.addEventListener('change', layOutPhone);

@@ -20,10 +20,16 @@ export const createSimulatedReader = ({ controls, isVoskInUse }) => {
   const narrator = createScriptNarrator(controls.emitHypothesis);
   let isEnabled = true;
   let queuedTake = null;
+  let isReplayingTake = false;
+  let interjectionCount = 0;
   let lastSkipTimeMs = -Infinity;
 
   const isNarrationAllowed = () =>
-    isEnabled && controls.isMicrophoneOpen() && !isVoskInUse();
+    isEnabled &&
+    !isReplayingTake &&
+    interjectionCount === 0 &&
+    controls.isMicrophoneOpen() &&
+    !isVoskInUse();
 
   const updateNarration = () => {
     if (isNarrationAllowed()) {
@@ -39,12 +45,12 @@ export const createSimulatedReader = ({ controls, isVoskInUse }) => {
   };
 
   controls.onMicrophoneChange(isOpen => {
-    if (isOpen && queuedTake) {
+    isReplayingTake = isOpen && queuedTake !== null;
+    if (isReplayingTake) {
       controls.replayTake(queuedTake);
       queuedTake = null;
-    } else {
-      updateNarration();
     }
+    updateNarration();
   });
 
   const observeScriptStorage = scriptStorage => ({
@@ -68,8 +74,10 @@ export const createSimulatedReader = ({ controls, isVoskInUse }) => {
 
   /** Interrupts the narration to speak `text`, then continues it. */
   const interjectText = async text => {
-    narrator.stopNarration();
+    interjectionCount += 1;
+    updateNarration();
     await controls.speakText(text);
+    interjectionCount -= 1;
     updateNarration();
   };
 

@@ -13,7 +13,7 @@ const test = appTest.extend({
 });
 
 test.use({
-  viewport: { width: 1280, height: 900 },
+  viewport: { width: 1280, height: 720 },
   isMobile: false,
   hasTouch: false,
 });
@@ -108,6 +108,18 @@ test.describe('with a script from "Open with"', () => {
     await expect
       .poll(script.getMarkedWord, { intervals: [50] })
       .toMatch(/^(spring|update|from|our|little)$/);
+  });
+
+  test('the simulated reader returns to the script after an ad-lib', async ({
+    page,
+    phone,
+    script,
+  }) => {
+    await clickButton(phone, 'Start');
+
+    await clickButton(page, 'Ad-lib');
+
+    await expectWordRead(script, 'workshop.');
   });
 
   test('typed words are spoken', async ({ page, phone, script }) => {
