@@ -112,10 +112,12 @@ describe('Auto mode speed', () => {
         0,
       );
       let scrollY = 0;
+      let guideToken = 0;
       for (let second = 0; second < 300; second += 1) {
         scrollY += viewport.getAutoScrollSpeed(100, scrollY);
+        guideToken = viewport.syncGuideToken(scrollY) ?? guideToken;
       }
-      expect(Math.abs(viewport.syncGuideToken(scrollY) - 500)).toBeLessThan(25);
+      expect(Math.abs(guideToken - 500)).toBeLessThan(25);
     },
   );
 });

@@ -6,8 +6,11 @@ import {
 const LINE = { top: 100, height: 56, firstToken: 9, endToken: 12 };
 
 it('computes the Auto speed as wpm / 60 × line height / words per line', () => {
-  const chunk = { top: 0, bottom: 560, lines: new Array(10), wordCount: 40 };
-  expect(computeAutoScrollSpeed(120, chunk)).toBe(28);
+  const lines = [
+    { top: 0, height: 56 },
+    { top: 56, height: 56 },
+  ];
+  expect(computeAutoScrollSpeed(120, lines, 8)).toBe(28);
 });
 
 describe('planGlide', () => {

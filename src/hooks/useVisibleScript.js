@@ -2,16 +2,11 @@ import { useSyncExternalStore } from 'react';
 import { findMarkedRange } from '../layout/markedRange.js';
 import { useSessionValue } from './useSessionValue.js';
 
-/** Returns the lines to mount, the geometry they were laid out for, and the range to mark. */
-export const useVisibleScript = ({ playback, scroll, parsedScript }) => {
-  const { lines, geometry } = useSyncExternalStore(
-    scroll.viewport.subscribe,
-    scroll.viewport.getSnapshot,
-  );
+/** Returns one field of the viewport's snapshot, and renders again only when it changes. */
+export const useViewportField = (viewport, field) =>
+  useSyncExternalStore(viewport.subscribe, () => viewport.getSnapshot()[field]);
+
+export const useMarkedRange = (playback, parsedScript) => {
   const cursorToken = useSessionValue(playback, session => session.cursorToken);
-  return {
-    lines,
-    geometry,
-    markedRange: findMarkedRange(parsedScript, cursorToken),
-  };
+  return findMarkedRange(parsedScript, cursorToken);
 };

@@ -1,5 +1,5 @@
 import { BLOCK_KIND } from '../constants/script.js';
-import { countWords, findTokenAtOffset } from '../script/tokens.js';
+import { findTokenAtOffset } from '../script/tokens.js';
 import { findLastIndexAtMost } from '../utils/binarySearch.js';
 import { findChunkStart } from './chunkBoundaries.js';
 import { measureText } from './glyphWidths.js';
@@ -100,12 +100,8 @@ export const layOutChunk = (parsedScript, index, geometry) => {
     bottom = line.top + line.height;
     offset = parsedScript.text[line.end] === '\n' ? line.end + 1 : line.end;
   }
-  const wordCount = countWords(
-    parsedScript,
-    lines[0].firstToken,
-    lines.at(-1).endToken,
-  );
-  return { index, start, end, top: 0, bottom, lines, wordCount };
+
+  return { index, start, end, top: 0, bottom, lines };
 };
 
 /** Moves `chunk` and its lines down by `distance`, in place, and returns it. */

@@ -69,17 +69,24 @@ export const createScriptLayout = (
     appendChunksWhile(lastChunk => bottom >= lastChunk.bottom);
   };
 
-  const getChunkAtY = y => {
-    layOutRange(y, y);
-    return chunks.find(chunk => y < chunk.bottom) ?? chunks.at(-1);
+  /** Lays out every chunk up to `offset`; create a new layout for a distant one. */
+  const getLineAtOffset = offset => {
+    prependChunksWhile(firstChunk => offset < firstChunk.start);
+    appendChunksWhile(lastChunk => offset >= lastChunk.end);
+    return findLineAtOffset(
+      chunks.find(chunk => offset < chunk.end),
+      offset,
+    );
   };
 
   return {
-    getChunkAtY,
+    getLineAtOffset,
+    getLineOfToken: tokenIndex => getLineAtOffset(tokens.starts[tokenIndex]),
 
     /** Returns the line at `y`. The gap between two paragraphs belongs to the line below it. */
     getLineAtY: y => {
-      const { lines } = getChunkAtY(y);
+      layOutRange(y, y);
+      const { lines } = chunks.find(chunk => y < chunk.bottom) ?? chunks.at(-1);
       return lines.find(line => y < line.top + line.height) ?? lines.at(-1);
     },
 
@@ -92,17 +99,6 @@ export const createScriptLayout = (
             line => line.top + line.height > top && line.top < bottom,
           ),
         );
-    },
-
-    /** Lays out every chunk up to `tokenIndex`; create a new layout for a distant token. */
-    getLineOfToken: tokenIndex => {
-      const offset = tokens.starts[tokenIndex];
-      prependChunksWhile(firstChunk => offset < firstChunk.start);
-      appendChunksWhile(lastChunk => offset >= lastChunk.end);
-      return findLineAtOffset(
-        chunks.find(chunk => offset < chunk.end),
-        offset,
-      );
     },
 
     /** Returns the centres of the first and last lines; a bound is infinite until it is laid out. */

@@ -1,3 +1,4 @@
+import { countWords } from '../script/tokens.js';
 import { createEmitter } from '../utils/emitter.js';
 import { clampToRange } from '../utils/range.js';
 import { CHUNK_LENGTH } from './chunkBoundaries.js';
@@ -9,6 +10,10 @@ import { computeAutoScrollSpeed } from './scrollMotion.js';
 // so that a fling or pinch does not outrun rendering.
 const OVERSCAN_RATIO = 0.3;
 
+// Auto mode averages the text this far on each side of the guide: far enough for a steady
+// speed, and near enough that a list and a dense paragraph are both read at the set pace.
+const PACE_RADIUS_CHARACTERS = 400;
+
 /**
  * Tracks which lines are visible and which token is on the guide. Every `scrollY` parameter
  * is the layout's y coordinate under the guide; it is 0 initially.
@@ -18,7 +23,7 @@ export const createScriptViewport = (
   initialGeometry,
   initialToken,
 ) => {
-  const { tokens } = parsedScript;
+  const { text, tokens } = parsedScript;
   const tokenRange = { min: 0, max: tokens.count - 1 };
   const changes = createEmitter();
   let geometry = initialGeometry;
@@ -123,7 +128,24 @@ export const createScriptViewport = (
       );
     },
 
-    getAutoScrollSpeed: (speedWpm, scrollY) =>
-      computeAutoScrollSpeed(speedWpm, layout.getChunkAtY(scrollY)),
+    getAutoScrollSpeed: (speedWpm, scrollY) => {
+      const { start } = layout.getLineAtY(scrollY);
+      const firstLine = layout.getLineAtOffset(
+        Math.max(start - PACE_RADIUS_CHARACTERS, 0),
+      );
+      const lastLine = layout.getLineAtOffset(
+        Math.min(start + PACE_RADIUS_CHARACTERS, text.length - 1),
+      );
+      const lines = layout.getLinesBetween(
+        firstLine.top,
+        getLineCenterY(lastLine),
+      );
+      const wordCount = countWords(
+        parsedScript,
+        firstLine.firstToken,
+        lastLine.endToken,
+      );
+      return computeAutoScrollSpeed(speedWpm, lines, wordCount);
+    },
   };
 };

@@ -10,12 +10,11 @@ const MAX_GLIDE_DURATION_MS = 900;
 // How far, in line heights, the guide travels through a line while the line is read.
 const LINE_TRAVEL_RATIO = 0.7;
 
-/** Returns the Auto mode speed in dp per second, from the averages of one laid-out chunk. */
-export const computeAutoScrollSpeed = (
-  speedWpm,
-  { top, bottom, lines, wordCount },
-) => {
-  const averageLineHeight = (bottom - top) / lines.length;
+/** Returns the Auto mode speed in dp per second, for consecutive `lines` of `wordCount` words. */
+export const computeAutoScrollSpeed = (speedWpm, lines, wordCount) => {
+  const lastLine = lines.at(-1);
+  const averageLineHeight =
+    (lastLine.top + lastLine.height - lines[0].top) / lines.length;
   const wordsPerLine = Math.max(1, wordCount) / lines.length;
   return ((speedWpm / 60) * averageLineHeight) / wordsPerLine;
 };

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { createStylesHook } from '../../theme/createStylesHook.js';
-import { ICON_SIZE, RADIUS, SPACING } from '../../theme/Metrics.js';
-import { usePalette } from '../../theme/PaletteContext.js';
+import { RADIUS, SPACING } from '../../theme/Metrics.js';
 import {
   computeReadingSeconds,
   formatApproximateDuration,
   formatOpenedAt,
 } from '../../utils/time.js';
+import { AppIcon } from '../common/AppIcon.js';
 import { AppText } from '../common/AppText.js';
 import { IconButton } from '../common/IconButton.js';
 import { Touchable } from '../common/Touchable.js';
@@ -24,7 +24,6 @@ export const ScriptRow = memo(
   ({ summary, speedWpm, onOpen, onShowMenu, onRename, onDelete }) => {
     const { t, i18n } = useTranslation();
     const styles = useStyles();
-    const palette = usePalette();
     const swipeable = useRef(null);
     const [isSwiped, setIsSwiped] = useState(false);
 
@@ -76,7 +75,7 @@ export const ScriptRow = memo(
           onLongPress={() => runUnlessSwiped(onShowMenu)}
         >
           <View style={styles.tile}>
-            <FileText size={ICON_SIZE.tile} color={palette.ink} />
+            <AppIcon icon={FileText} size="tile" />
           </View>
           <View style={styles.labels}>
             <AppText variant="rowTitle" numberOfLines={2}>

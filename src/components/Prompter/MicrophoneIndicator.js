@@ -2,8 +2,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { createStylesHook } from '../../theme/createStylesHook.js';
-import { ICON_SIZE } from '../../theme/Metrics.js';
-import { usePalette } from '../../theme/PaletteContext.js';
+import { AppIcon } from '../common/AppIcon.js';
 
 const DIAMETER = 34;
 
@@ -16,9 +15,7 @@ const PULSE = {
 
 export const MicrophoneIndicator = ({ isLive }) => {
   const styles = useStyles();
-  const palette = usePalette();
   const isMotionReduced = useReducedMotion();
-  const Icon = isLive ? Mic : MicOff;
 
   return (
     <Animated.View
@@ -28,9 +25,10 @@ export const MicrophoneIndicator = ({ isLive }) => {
         isLive && !isMotionReduced && PULSE,
       ]}
     >
-      <Icon
-        size={ICON_SIZE.tile}
-        color={isLive ? palette.danger : palette.muted}
+      <AppIcon
+        icon={isLive ? Mic : MicOff}
+        size="tile"
+        color={isLive ? 'danger' : 'muted'}
       />
     </Animated.View>
   );

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { createStylesHook } from '../../theme/createStylesHook.js';
@@ -6,7 +5,7 @@ import { SPACING } from '../../theme/Metrics.js';
 import { usePalette } from '../../theme/PaletteContext.js';
 
 /** A band one line high behind the text, with a pointer beside the column. */
-export const ReadingGuide = memo(({ geometry }) => {
+export const ReadingGuide = ({ geometry }) => {
   const styles = useStyles();
   const palette = usePalette();
   const height = geometry.fontSize * geometry.lineSpacing;
@@ -28,7 +27,7 @@ export const ReadingGuide = memo(({ geometry }) => {
       </Svg>
     </View>
   );
-});
+};
 
 const useStyles = createStylesHook(palette => ({
   band: {

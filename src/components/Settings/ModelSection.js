@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LANGUAGE_CODES } from '../../constants/languages.js';
 import { SETTING_OPTIONS } from '../../constants/settings.js';
-import { ICON_SIZE, SPACING } from '../../theme/Metrics.js';
-import { usePalette } from '../../theme/PaletteContext.js';
+import { SPACING } from '../../theme/Metrics.js';
 import { selectModel } from '../../utils/modelCatalog.js';
+import { AppIcon } from '../common/AppIcon.js';
 import { AppText } from '../common/AppText.js';
 import { Touchable } from '../common/Touchable.js';
 import { SettingRow } from './SettingRow.js';
@@ -17,7 +17,6 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 /** @param {string[] | null} props.bundledModels Names of this build's models; null while loading. */
 export const ModelSection = ({ bundledModels, value, onChange }) => {
   const { t } = useTranslation();
-  const palette = usePalette();
   const title = t('settings.fields.model');
 
   const listModels = tier =>
@@ -65,11 +64,11 @@ export const ModelSection = ({ bundledModels, value, onChange }) => {
               title={t(`settings.model.${tier}`)}
               caption={describeTier(tier)}
             >
-              {tier === value ? (
-                <CircleCheck size={ICON_SIZE.header} color={palette.ink} />
-              ) : (
-                <Circle size={ICON_SIZE.header} color={palette.edge} />
-              )}
+              <AppIcon
+                icon={tier === value ? CircleCheck : Circle}
+                size="header"
+                color={tier === value ? 'ink' : 'edge'}
+              />
             </SettingRow>
           </Touchable>
         ))}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { ICON_SIZE, RADIUS, SPACING } from '../../theme/Metrics.js';
+import { RADIUS, SPACING } from '../../theme/Metrics.js';
 import { usePalette } from '../../theme/PaletteContext.js';
+import { AppIcon } from './AppIcon.js';
 import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
 
@@ -13,7 +14,7 @@ const LABEL_COLORS = { ink: 'panel', danger: 'panel', well: 'ink' };
  */
 export const ActionButton = ({
   label,
-  icon: Icon,
+  icon,
   variant = 'ink',
   isMain = false,
   style,
@@ -32,7 +33,7 @@ export const ActionButton = ({
       ]}
       {...touchableProps}
     >
-      {Icon && <Icon size={ICON_SIZE.tile} color={palette[labelColor]} />}
+      {icon && <AppIcon icon={icon} size="tile" color={labelColor} />}
       <AppText
         variant={isMain ? 'cardTitle' : 'label'}
         color={labelColor}

@@ -1,7 +1,7 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.js';
-import { ICON_SIZE, SPACING } from '../../theme/Metrics.js';
-import { usePalette } from '../../theme/PaletteContext.js';
+import { SPACING } from '../../theme/Metrics.js';
+import { AppIcon } from './AppIcon.js';
 import { AppText } from './AppText.js';
 import { useContentPadding } from './useContentPadding.js';
 
@@ -12,9 +12,8 @@ const MAX_WIDTH = 420;
 const MIN_HEIGHT_FOR_ICON = 480;
 
 /** A centred icon, title and message. `children` are the buttons. */
-export const EmptyState = ({ icon: Icon, title, message, children }) => {
+export const EmptyState = ({ icon, title, message, children }) => {
   const styles = useStyles();
-  const palette = usePalette();
   const { height } = useWindowDimensions();
   const padding = useContentPadding(SPACING.listEnd, MAX_WIDTH);
 
@@ -22,11 +21,7 @@ export const EmptyState = ({ icon: Icon, title, message, children }) => {
     <ScrollView contentContainerStyle={[styles.content, padding]}>
       {height >= MIN_HEIGHT_FOR_ICON && (
         <View style={styles.circle}>
-          <Icon
-            size={ICON_SIZE.emptyState}
-            strokeWidth={1.4}
-            color={palette.panel}
-          />
+          <AppIcon icon={icon} size="emptyState" color="panel" />
         </View>
       )}
       <AppText role="heading" variant="headline" isCentered>

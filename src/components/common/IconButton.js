@@ -1,17 +1,8 @@
-import { ICON_SIZE } from '../../theme/Metrics.js';
-import { usePalette } from '../../theme/PaletteContext.js';
+import { AppIcon } from './AppIcon.js';
 import { Touchable } from './Touchable.js';
 
-export const IconButton = ({
-  icon: Icon,
-  label,
-  color = 'ink',
-  ...touchableProps
-}) => {
-  const palette = usePalette();
-  return (
-    <Touchable aria-label={label} {...touchableProps}>
-      <Icon size={ICON_SIZE.header} strokeWidth={1.8} color={palette[color]} />
-    </Touchable>
-  );
-};
+export const IconButton = ({ icon, label, color, ...touchableProps }) => (
+  <Touchable aria-label={label} {...touchableProps}>
+    <AppIcon icon={icon} size="header" color={color} />
+  </Touchable>
+);

@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.js';
-import { ICON_SIZE, SPACING } from '../../theme/Metrics.js';
-import { usePalette } from '../../theme/PaletteContext.js';
+import { SPACING } from '../../theme/Metrics.js';
+import { AppIcon } from './AppIcon.js';
 import { AppText } from './AppText.js';
 import { Badge } from './Badge.js';
 import { Touchable } from './Touchable.js';
@@ -17,7 +17,6 @@ export const OptionRow = ({
   style,
 }) => {
   const styles = useStyles();
-  const palette = usePalette();
   return (
     <Touchable
       role="radio"
@@ -40,7 +39,7 @@ export const OptionRow = ({
       )}
       {badge && <Badge label={badge} />}
       <View style={styles.check}>
-        {isSelected && <Check size={ICON_SIZE.control} color={palette.ink} />}
+        {isSelected && <AppIcon icon={Check} size="control" />}
       </View>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { createStylesHook } from '../../theme/createStylesHook.js';
-import { ICON_SIZE, RADIUS, SPACING } from '../../theme/Metrics.js';
-import { usePalette } from '../../theme/PaletteContext.js';
+import { RADIUS, SPACING } from '../../theme/Metrics.js';
+import { AppIcon } from './AppIcon.js';
 import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
 
@@ -13,7 +13,6 @@ export const SelectButton = ({
   onPress,
 }) => {
   const styles = useStyles();
-  const palette = usePalette();
   return (
     <Touchable
       aria-label={`${label}: ${valueLabel}`}
@@ -23,7 +22,7 @@ export const SelectButton = ({
       <AppText variant="field" numberOfLines={1} style={styles.value}>
         {shortValueLabel}
       </AppText>
-      <ChevronDown size={ICON_SIZE.inline} color={palette.muted} />
+      <AppIcon icon={ChevronDown} size="inline" color="muted" />
     </Touchable>
   );
 };

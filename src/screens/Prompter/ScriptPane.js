@@ -1,30 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Countdown } from '../../components/Prompter/Countdown.js';
-import { ReadingGuide } from '../../components/Prompter/ReadingGuide.js';
-import { ScriptText } from '../../components/Prompter/ScriptText.js';
 import { useScriptGestures } from '../../hooks/useScriptGestures.js';
 import { useSessionValue } from '../../hooks/useSessionValue.js';
-import { useVisibleScript } from '../../hooks/useVisibleScript.js';
-
-// A component of its own, so that scrolling renders nothing above it.
-const VisibleScript = ({ prompter, liveFontSize }) => {
-  const visibleScript = useVisibleScript(prompter);
-  return (
-    <>
-      <ReadingGuide geometry={visibleScript.geometry} />
-      <ScriptText
-        {...visibleScript}
-        scrollY={prompter.scroll.scrollY}
-        liveFontSize={liveFontSize}
-      />
-    </>
-  );
-};
+import { VisibleScript } from './VisibleScript.js';
 
 /** Everything that is read through a rig's glass, and so flips: script, guide and countdown. */
 export const ScriptPane = ({ prompter, onTap }) => {
-  const { playback, scroll, geometry, saveFontSize } = prompter;
+  const { playback, parsedScript, scroll, geometry, saveFontSize } = prompter;
   const { gesture, liveFontSize } = useScriptGestures({
     scroll,
     geometry,
@@ -51,7 +34,12 @@ export const ScriptPane = ({ prompter, onTap }) => {
         style={[StyleSheet.absoluteFill, styles.pane]}
       >
         <View style={[styles.content, flip]}>
-          <VisibleScript prompter={prompter} liveFontSize={liveFontSize} />
+          <VisibleScript
+            playback={playback}
+            parsedScript={parsedScript}
+            scroll={scroll}
+            liveFontSize={liveFontSize}
+          />
           {countdownSeconds !== null && (
             <Countdown seconds={countdownSeconds} geometry={geometry} />
           )}
