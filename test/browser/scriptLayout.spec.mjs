@@ -73,6 +73,7 @@ test('a word wider than the screen is split instead of clipped', async ({
 
   await touch.pinchScreen(40, 370);
 
+  await script.expectFontSize(96);
   await expect
     .poll(async () =>
       Math.max(...(await script.getWords()).map(word => word.right)),

@@ -9,7 +9,7 @@ import path from 'node:path';
 import { encodeFst } from './fst.mjs';
 
 /** The model's vocabulary. The non-ASCII words check UTF-8 handling. */
-export const TONE_WORDS = ['alpha', 'bravo', 'charlie', 'não', '안녕', '今日'];
+const TONE_WORDS = ['alpha', 'bravo', 'charlie', 'não', '안녕', '今日'];
 
 /** The index of the mel filterbank bin that each word's tone is centred in. */
 const WORD_BINS = [4, 7, 10, 13, 16, 19];
