@@ -5,7 +5,7 @@ import { WINDOW } from './searchWindow.js';
 import { createSoundGraph } from './soundGraph.js';
 
 /** The cost of leaving the script, which readers mostly do between sentences. */
-export const EXIT_COSTS = { sentenceEnd: 3, midSentence: 4.5 };
+const EXIT_COSTS = { sentenceEnd: 3, midSentence: 4.5 };
 // The evidence needed to advance into a new sentence, where ad-libs tend to start.
 const SENTENCE_START_EVIDENCE = 3.5;
 // A path with this much evidence is a longer match than the lock asks for.
@@ -60,7 +60,7 @@ const findBestPath = paths =>
  * one heard word. It searches the window around the cursor and the `distantTokens`.
  */
 export const createAligner = context => {
-  const { parsedScript, profile, searchWindow } = context;
+  const { parsedScript, profile, searchWindow, finalToken } = context;
   const graph = createSoundGraph(context);
   const extendPaths = createBeamSearch(graph, profile);
 
@@ -84,6 +84,14 @@ export const createAligner = context => {
     return Math.max(state.offScriptScore, bestScore - exitCost);
   };
 
+  const getMinAdvanceScore = (cursorToken, score) => {
+    if (isSentenceEnd(cursorToken)) {
+      return score + SENTENCE_START_EVIDENCE;
+    }
+    // The final token ends playback, so the speech since the cursor must fit it on balance.
+    return cursorToken + 1 === finalToken ? score : 0;
+  };
+
   const holdCursor = (state, bestScore, sounds) => ({
     ...state,
     offScriptScore: getOffScriptScore(state, bestScore, state.cursorToken),
@@ -102,9 +110,7 @@ export const createAligner = context => {
       cursorToken: node.cursorToken,
       pendingSoundCount: node.pendingSoundCount,
       offScriptScoreAtMatch: offScriptScore,
-      minAdvanceScore: isSentenceEnd(node.cursorToken)
-        ? score + SENTENCE_START_EVIDENCE
-        : 0,
+      minAdvanceScore: getMinAdvanceScore(node.cursorToken, score),
       isMatch: true,
       isLongMatch:
         score - entry.score >= LONG_MATCH.evidence &&

@@ -24,27 +24,30 @@ export const createAlignmentHistory = (
   { alignWord, recoveryIndex },
   cursorToken,
 ) => {
-  // One `{ word, key, state }` for each heard word, and the state before the first of them.
+  // One `{ word, distantTokens, state }` for each heard word, and the state before the first of them.
   const steps = [];
   let baseState = createInitialState(cursorToken);
 
   const getState = () => steps.at(-1)?.state ?? baseState;
   const getWords = () => steps.map(step => step.word);
 
-  // The index is searched only when nothing in the window fits.
-  const computeNextState = ({ sounds }, key) => {
-    const previousState = getState();
-    if (sounds === '') {
-      return previousState;
-    }
-    const state = alignWord(previousState, sounds, []);
-    if (state.isMatch || key === null) {
-      return state;
-    }
-    const distantTokens = recoveryIndex.findTokens(key, state.cursorToken);
-    return distantTokens.length === 0
-      ? state
-      : alignWord(previousState, sounds, distantTokens);
+  const findDistantTokens = (words, index, state) => {
+    const key = getRecoveryKey(words, index);
+    // The index is searched only when nothing in the window fits.
+    return state.isMatch || key === null
+      ? []
+      : recoveryIndex.findTokens(key, state.cursorToken);
+  };
+
+  const appendStep = words => {
+    const word = words[steps.length];
+    const windowState = alignWord(getState(), word.sounds, []);
+    const distantTokens = findDistantTokens(words, steps.length, windowState);
+    const state =
+      distantTokens.length === 0
+        ? windowState
+        : alignWord(getState(), word.sounds, distantTokens);
+    steps.push({ word, distantTokens, state });
   };
 
   /** Replaces the last `removedCount` heard words with `addedWords`. */
@@ -52,19 +55,20 @@ export const createAlignmentHistory = (
     steps.length = Math.max(0, steps.length - removedCount);
     const words = [...getWords(), ...addedWords];
 
-    // A key extends into later words, so new speech can complete an earlier word's key.
+    // A key extends into later words, so new speech can change an earlier word's index hits.
     const staleIndex = steps.findIndex(
-      ({ key, state }, index) =>
-        !state.isMatch && key !== getRecoveryKey(words, index),
+      ({ distantTokens, state }, index) =>
+        index > steps.length - KEY_LENGTH &&
+        findDistantTokens(words, index, state).some(
+          token => !distantTokens.includes(token),
+        ),
     );
     if (staleIndex >= 0) {
       steps.length = staleIndex;
     }
 
-    for (let index = steps.length; index < words.length; index += 1) {
-      const word = words[index];
-      const key = getRecoveryKey(words, index);
-      steps.push({ word, key, state: computeNextState(word, key) });
+    while (steps.length < words.length) {
+      appendStep(words);
     }
     while (steps.length > MAX_STEP_COUNT) {
       baseState = steps.shift().state;

@@ -1,13 +1,13 @@
 import { createSoundScorer, getMatchScore } from './soundScores.js';
 
-export const COSTS = {
+const COSTS = {
   // A heard sound that the script does not have.
   insertion: 1.4,
   // A heard word that ends inside a script word.
   splitWord: 1,
 };
 // A path is dropped when it falls this far below the best path or below its own start.
-export const BEAM = { belowBest: 20, belowEntry: 1.5 };
+const BEAM = { belowBest: 20, belowEntry: 1.5 };
 
 /**
  * One alignment of the recent speech with the script.
@@ -37,7 +37,7 @@ const addPath = (paths, node, score, entry) => {
  * and by starting one at each of `entries`, and returns the surviving paths.
  */
 export const createBeamSearch = (graph, profile) => {
-  const getSubstitutionScores = createSoundScorer(profile.nearSounds);
+  const getSubstitutionScores = createSoundScorer(profile);
 
   // Indexed loops, because iterators are several times slower without a JIT.
   const consumeSound = (paths, sound, minScore) => {

@@ -1,6 +1,7 @@
 import { countWords } from '../script/tokens.js';
 
-const MAX_MISHEARD_WORDS = 2;
+// Too few words for the lock, and no later word can confirm them.
+const MAX_ENDING_WORDS = 2;
 // Speech this many times longer than the remaining words is an ad-lib, not those words.
 const MAX_LENGTH_RATIO = 2.5;
 
@@ -11,33 +12,50 @@ export const findFinalToken = ({ tokens }) => {
 };
 
 /**
- * Returns whether the speech after the cursor of the alignment `state` has the length of
- * the script's last words. No later word can confirm those, so length is the only evidence.
+ * Lists the tokens after `cursorToken` as `{ sounds, isInLastWord }`.
+ * The list is empty when more than MAX_ENDING_WORDS remain.
  */
-export const isMisheardEnding = (
-  { parsedScript, lexicon, searchWindow, finalToken },
-  state,
-) => {
-  const nextToken = searchWindow.findRequiredToken(state.cursorToken + 1);
+const listEndingTokens = (context, cursorToken) => {
+  const { parsedScript, lexicon, searchWindow, finalToken } = context;
   const countRemainingWords = start =>
     countWords(parsedScript, start, finalToken + 1);
-  if (
-    nextToken > finalToken ||
-    countRemainingWords(nextToken) > MAX_MISHEARD_WORDS
-  ) {
-    return false;
+  const nextToken = searchWindow.findRequiredToken(cursorToken + 1);
+  if (countRemainingWords(nextToken) > MAX_ENDING_WORDS) {
+    return [];
   }
-
-  let expectedLength = 0;
-  let minLength = 0;
+  const endingTokens = [];
   for (let index = nextToken; index <= finalToken; index += 1) {
-    const { length } = lexicon.getReadings(index)[0].sounds;
-    const isInLastWord = countRemainingWords(index) <= 1;
-    expectedLength += length;
-    minLength += isInLastWord ? length / 2 : length;
+    endingTokens.push({
+      sounds: lexicon.getReadings(index)[0].sounds,
+      isInLastWord: countRemainingWords(index) <= 1,
+    });
   }
+  return endingTokens;
+};
+
+const joinSounds = items => items.map(item => item.sounds).join('');
+
+/** Returns whether `heardWords` end with the few words that remain after `cursorToken`. */
+export const isEndingRecognized = (context, cursorToken, heardWords) => {
+  const expectedSounds = joinSounds(listEndingTokens(context, cursorToken));
   return (
-    state.pendingSoundCount >= minLength &&
-    state.pendingSoundCount <= MAX_LENGTH_RATIO * expectedLength
+    expectedSounds !== '' && joinSounds(heardWords).endsWith(expectedSounds)
+  );
+};
+
+/** Returns whether the unmatched speech of an AlignmentState is as long as the few remaining words. */
+export const isEndingMisheard = (
+  context,
+  { cursorToken, pendingSoundCount },
+) => {
+  const endingTokens = listEndingTokens(context, cursorToken);
+  const expectedLength = joinSounds(endingTokens).length;
+  const lastWordLength = joinSounds(
+    endingTokens.filter(token => token.isInLastWord),
+  ).length;
+  return (
+    expectedLength > 0 &&
+    pendingSoundCount >= expectedLength - lastWordLength / 2 &&
+    pendingSoundCount <= MAX_LENGTH_RATIO * expectedLength
   );
 };

@@ -1,5 +1,5 @@
 /** What it costs a path to join the script, by what the reader must have done. */
-export const ENTRY_COSTS = {
+const ENTRY_COSTS = {
   // Continued with the next word.
   resume: 3,
   // Kept reading while the recognizer got the words wrong.

@@ -1,7 +1,7 @@
 import { clampToRange } from '../utils/range.js';
 import { createAligner } from './aligner.js';
 import { createAlignmentHistory } from './alignmentHistory.js';
-import { isMisheardEnding } from './ending.js';
+import { isEndingMisheard, isEndingRecognized } from './ending.js';
 import { createFollowContext } from './followContext.js';
 import { findLockMatches } from './lock.js';
 import { SAME_POSITION_TOKENS, getOffScriptMargin } from './moveRules.js';
@@ -41,6 +41,8 @@ export const createFollower = (
   let isMatch;
   let lastMatchMs;
   let lastSpeechMs = -Infinity;
+
+  const isLockedAt = timeMs => timeMs - lastMatchMs <= LOCK_TIMEOUT_MS;
 
   const restartAlignment = () => {
     history = createAlignmentHistory({ alignWord, recoveryIndex }, cursorToken);
@@ -105,12 +107,32 @@ export const createFollower = (
     return match !== undefined;
   };
 
-  const isNoise = text =>
-    !text.includes(' ') &&
+  const isNoise = hypothesis =>
+    !hypothesis.includes(' ') &&
     lexicon
-      .getHeardWords(text)
+      .getHeardWords(hypothesis)
       .every(word => word.sounds.length < MIN_UTTERANCE_SOUNDS) &&
     history.getState().cursorToken < finalToken;
+
+  const followNewSpeech = (hypothesis, timeMs) => {
+    isMatch = isLockedAt(timeMs)
+      ? !isNoise(hypothesis) && followAlignment()
+      : acquireLock();
+    lastSpeechMs = timeMs;
+    if (isMatch) {
+      lastMatchMs = timeMs;
+    }
+  };
+
+  const followEnding = timeMs => {
+    if (
+      isEndingRecognized(context, cursorToken, history.getWords()) ||
+      (isLockedAt(timeMs) && isEndingMisheard(context, history.getState()))
+    ) {
+      cursorToken = Math.max(cursorToken, finalToken);
+      isMatch = true;
+    }
+  };
 
   /**
    * Processes `text`, the whole hypothesis of the current utterance. `isMatch` tells whether
@@ -130,22 +152,11 @@ export const createFollower = (
       addedTexts.flatMap(lexicon.getHeardWords),
     );
 
-    const isLocked = () => timeMs - lastMatchMs <= LOCK_TIMEOUT_MS;
     if (addedTexts.length > 0) {
-      isMatch = isLocked()
-        ? !isNoise(text) && followAlignment()
-        : acquireLock();
-      lastMatchMs = isMatch ? timeMs : lastMatchMs;
-      lastSpeechMs = timeMs;
+      followNewSpeech(text, timeMs);
     }
-    if (
-      isFinal &&
-      isLocked() &&
-      !isNoise(text) &&
-      isMisheardEnding(context, history.getState())
-    ) {
-      cursorToken = finalToken;
-      isMatch = true;
+    if (isFinal && !isNoise(text)) {
+      followEnding(timeMs);
     }
     return { cursorToken, isMatch, isFinished: cursorToken >= finalToken };
   };

@@ -58,9 +58,10 @@ export const createLexicon = (parsedScript, profile) => {
   // The Korean model writes some numerals as digits.
   const getHeardWords = text => {
     const boundedText = text.slice(0, MAX_TOKEN_LENGTH);
-    return DIGIT.test(boundedText)
+    const words = DIGIT.test(boundedText)
       ? getTextReadings(boundedText)[0].words
       : [getWord(boundedText)];
+    return words.filter(word => word.sounds !== '');
   };
 
   return { getReadings, getHeardWords };

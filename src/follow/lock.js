@@ -4,7 +4,7 @@ const MAX_GAP = 2;
 const GRAM_LENGTH = 3;
 
 // A match scores one point for each letter, less these costs.
-export const LOCK_COSTS = { gap: 1.5, perLogWord: 2.5 };
+const LOCK_COSTS = { gap: 1.5, perLogWord: 2.5 };
 
 /** Converts word units to character 3-grams, each with the token of its last character. */
 const buildGrams = wordUnits => {

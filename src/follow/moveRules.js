@@ -1,21 +1,25 @@
 import { findSentenceStart } from '../script/sentences.js';
 import { countWords } from '../script/tokens.js';
+import { WINDOW } from './searchWindow.js';
 
 /** The lead that the best path needs over every other explanation of the speech. */
-export const MARGIN = {
+const MARGIN = {
   base: -1,
   perLogWordMoved: 1.5,
   perLogWordUnmatched: 1.5,
 };
 
 /** How much speech a path must cover, in the weighted words of `getWordWeight`. */
-export const COVERAGE = {
+const COVERAGE = {
   perLogWordMoved: 0.68,
   max: 3,
-  retake: 4,
+  retake: 3.5,
   // Speech that starts inside an earlier sentence is more often a quotation.
-  midSentenceRetake: 7.5,
+  midSentenceRetake: 7,
 };
+
+// The lead for a move that the cursor cannot undo, per word heard and at most.
+const IRREVERSIBLE_MARGIN = { perWord: 2, max: 16 };
 
 const SOUNDS_PER_WORD = 4;
 // The first words of a retake may be misheard.
@@ -59,6 +63,33 @@ const isRetake = (parsedScript, { tokenIndex }, coverage) => {
   );
 };
 
+/** Off-script talk gathers weak evidence by chance, so a long move needs a close match. */
+const getIrreversibleMargin = (state, { bestPath, coverage }) => {
+  if (bestPath.node.cursorToken - state.cursorToken <= WINDOW.behind) {
+    return 0;
+  }
+  const wordsSinceMatch = 1 + state.pendingSoundCount / SOUNDS_PER_WORD;
+  const { perWord, max } = IRREVERSIBLE_MARGIN;
+  return Math.min(max, perWord * Math.min(coverage, wordsSinceMatch));
+};
+
+const hasLeadOverOffScript = (state, candidate, margin) => {
+  const { score, entry } = candidate.bestPath;
+  const offScriptScore =
+    Math.max(state.offScriptScoreAtMatch, entry.offScriptScore) +
+    MARGIN.base +
+    getOffScriptMargin(state.pendingSoundCount);
+  return (
+    score - offScriptScore >
+    Math.max(margin, getIrreversibleMargin(state, candidate))
+  );
+};
+
+const hasLeadOverRivals = (state, candidate, margin) =>
+  candidate.coverage >= MAX_AMBIGUOUS_WORDS ||
+  candidate.bestPath.score - findRivalScore(candidate, state.cursorToken) >
+    margin;
+
 /**
  * Returns whether there is enough evidence to move the cursor of `state` to the best path.
  * @param {{ bestPath: Path, paths: Path[], isInWindow: boolean, coverage: number }} candidate
@@ -76,35 +107,24 @@ export const isMoveJustified = (
     node.cursorToken + 1,
   );
   const logDistance = Math.log(Math.max(1, Math.abs(wordsMoved)));
-
-  const hasNewEvidence = score > state.bestScore;
-  if (!hasNewEvidence || (wordsMoved > 0 && score <= state.minAdvanceScore)) {
-    return false;
-  }
-  if (
-    coverage <= Math.min(COVERAGE.max, COVERAGE.perLogWordMoved * logDistance)
-  ) {
-    return false;
-  }
-
-  const offScriptScore =
-    Math.max(state.offScriptScoreAtMatch, entry.offScriptScore) +
-    MARGIN.base +
-    getOffScriptMargin(state.pendingSoundCount);
-  const rivalScore =
-    coverage < MAX_AMBIGUOUS_WORDS
-      ? findRivalScore(candidate, state.cursorToken)
-      : -Infinity;
-  if (
-    score - Math.max(offScriptScore, rivalScore) <=
-    MARGIN.perLogWordMoved * logDistance
-  ) {
-    return false;
-  }
-
+  const margin = MARGIN.perLogWordMoved * logDistance;
+  const minCoverage = Math.min(
+    COVERAGE.max,
+    COVERAGE.perLogWordMoved * logDistance,
+  );
+  // The word itself must add evidence.
+  const minScore = Math.max(
+    state.bestScore,
+    wordsMoved > 0 ? state.minAdvanceScore : 0,
+  );
   const isBehindWindow = !isInWindow && wordsMoved < 0;
+
   return (
-    !isBehindWindow ||
-    (followRetakes && isRetake(parsedScript, entry, coverage))
+    score > minScore &&
+    coverage > minCoverage &&
+    hasLeadOverOffScript(state, candidate, margin) &&
+    hasLeadOverRivals(state, candidate, margin) &&
+    (!isBehindWindow ||
+      (followRetakes && isRetake(parsedScript, entry, coverage)))
   );
 };

@@ -1,4 +1,5 @@
 import { findLastIndexAtMost } from '../utils/binarySearch.js';
+import { WINDOW } from './searchWindow.js';
 
 /** A token's key is this many sounds, starting at the token's first sound. */
 export const KEY_LENGTH = 6;
@@ -6,8 +7,8 @@ export const KEY_LENGTH = 6;
 const HASH_MODULUS = 16_777_213;
 const HASH_MULTIPLIER = 61;
 const BUCKET_COUNT = 16_384;
-// Bounds a slice by characters because the cost of pronouncing a token grows with its length.
-const SLICE_LENGTH = 200;
+// A slice ends at either limit. A token costs far more the first time its text occurs.
+const SLICE_LIMITS = { durationMs: 2, tokenCount: 2000 };
 const MAX_RESULTS_PER_DIRECTION = 4;
 const MAX_PROBES_PER_DIRECTION = 64;
 
@@ -24,7 +25,7 @@ const hashKey = sounds => {
  *
  * - `buildSlice()` indexes the next tokens and returns whether the index is complete.
  * - `findTokens(key, cursorToken)` returns the nearest indexed tokens with `key` on
- *   each side of `cursorToken`.
+ *   each side of the window around `cursorToken`.
  */
 export const createRecoveryIndex = ({ tokens }, lexicon) => {
   // Each bucket lists token indexes in ascending order.
@@ -45,8 +46,12 @@ export const createRecoveryIndex = ({ tokens }, lexicon) => {
   };
 
   const buildSlice = () => {
-    const endOffset = tokens.starts[nextToken] + SLICE_LENGTH;
-    while (nextToken < tokens.count && tokens.starts[nextToken] < endOffset) {
+    const deadlineMs = performance.now() + SLICE_LIMITS.durationMs;
+    const endToken = Math.min(
+      tokens.count,
+      nextToken + SLICE_LIMITS.tokenCount,
+    );
+    while (nextToken < endToken && performance.now() < deadlineMs) {
       const { sounds } = lexicon.getReadings(nextToken)[0];
       if (sounds !== '') {
         incompleteKeys.push({ tokenIndex: nextToken, sounds: '' });
@@ -65,13 +70,19 @@ export const createRecoveryIndex = ({ tokens }, lexicon) => {
   const findTokens = (key, cursorToken) => {
     const hash = hashKey(key);
     const bucket = buckets.get(hash % BUCKET_COUNT) ?? [];
-    const split = findLastIndexAtMost(bucket, cursorToken) + 1;
-    const hasKey = tokenIndex => hashes[tokenIndex] === hash;
+    const behindEnd =
+      findLastIndexAtMost(bucket, cursorToken - WINDOW.behind - 1) + 1;
+    const aheadStart =
+      findLastIndexAtMost(bucket, cursorToken + WINDOW.ahead) + 1;
     const behind = bucket.slice(
-      Math.max(0, split - MAX_PROBES_PER_DIRECTION),
-      split,
+      Math.max(0, behindEnd - MAX_PROBES_PER_DIRECTION),
+      behindEnd,
     );
-    const ahead = bucket.slice(split, split + MAX_PROBES_PER_DIRECTION);
+    const ahead = bucket.slice(
+      aheadStart,
+      aheadStart + MAX_PROBES_PER_DIRECTION,
+    );
+    const hasKey = tokenIndex => hashes[tokenIndex] === hash;
     return [
       ...behind.filter(hasKey).slice(-MAX_RESULTS_PER_DIRECTION),
       ...ahead.filter(hasKey).slice(0, MAX_RESULTS_PER_DIRECTION),

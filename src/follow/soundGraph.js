@@ -1,10 +1,11 @@
 import { isSentenceBoundary } from '../script/sentenceBoundary.js';
 import { findBlockOfToken, getTokenText } from '../script/tokens.js';
 import { memoizeBounded } from '../utils/boundedCache.js';
-import { getSoundClass } from './soundScores.js';
+import { getDeletionCost, getSoundClass } from './soundScores.js';
 
-/** The cost of script sounds that were not heard, and how many can be missing in a row. */
-export const DELETION = { firstCost: 1.4, nextCost: 0.7, maxCount: 3 };
+// The cost of a run of deleted sounds, besides that of each sound, and its maximum length.
+const DELETION_RUN_COST = 0.7;
+const MAX_DELETION_COUNT = 3;
 // A token counts as spoken once this share of its sounds was heard.
 const SPOKEN_SHARE = 0.3;
 // Bounds the recursion through consecutive tokens that need no sound.
@@ -51,9 +52,6 @@ const buildNodes = ({ sounds, words }, tokenIndex, spokenShare) => {
   }
   return next;
 };
-
-const getDeletionCost = count =>
-  count === 0 ? 0 : DELETION.firstCost + DELETION.nextCost * (count - 1);
 
 /** Creates the graph of every way to say the script. Only the parts in use are built. */
 export const createSoundGraph = ({
@@ -102,32 +100,37 @@ export const createSoundGraph = ({
       : [...firstNodes, ...listFirstNodes(alternativeToken, silentCount + 1)];
   };
 
-  const collectArcs = (node, deletionCount, arcs) => {
-    const targets = node.next
-      ? [node.next]
-      : listFirstNodes(node.tokenIndex + 1, 0);
+  const listArcs = (node, deletionCount, deletionCost) => {
     // A deletion next to a cue would let one stray sound carry the cursor across the cue.
     const maxCount =
       !node.next && isOptionalBoundary(node.tokenIndex + 1)
         ? 0
-        : DELETION.maxCount;
+        : MAX_DELETION_COUNT;
     if (deletionCount > maxCount) {
-      return;
+      return [];
     }
-    targets.forEach(target => {
-      arcs.push({ target, cost: getDeletionCost(deletionCount) });
-      if (deletionCount < maxCount) {
-        collectArcs(target, deletionCount + 1, arcs);
-      }
-    });
+    const targets = node.next
+      ? [node.next]
+      : listFirstNodes(node.tokenIndex + 1, 0);
+    const cost = deletionCount === 0 ? 0 : DELETION_RUN_COST + deletionCost;
+    const arcs = targets.map(target => ({ target, cost }));
+    if (deletionCount === maxCount) {
+      return arcs;
+    }
+    return arcs.concat(
+      targets.flatMap(target =>
+        listArcs(
+          target,
+          deletionCount + 1,
+          deletionCost + getDeletionCost(target.sound),
+        ),
+      ),
+    );
   };
 
   /** Returns the sounds that can be heard after `node`, as `{ target, cost }`. */
   const getArcs = node => {
-    if (node.arcs === null) {
-      node.arcs = [];
-      collectArcs(node, 0, node.arcs);
-    }
+    node.arcs ??= listArcs(node, 0, 0);
     return node.arcs;
   };
 

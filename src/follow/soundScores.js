@@ -2,15 +2,15 @@
  * The evidence that one heard sound gives for one script sound. Every score and cost of
  * the follower is in this unit: roughly a log-likelihood ratio against off-script speech.
  */
-export const SOUND_SCORES = {
+const SOUND_SCORES = {
   sameConsonant: 1.9,
   sameVowel: 1.2,
   nearConsonant: 0.4,
-  otherVowel: 0,
   // One side is a kanji, which may or may not be pronounced like the other side.
   unknown: -0.2,
   mismatch: -1.4,
 };
+const DELETION_COSTS = { consonant: 0.7, vowel: 0.2 };
 
 const VOWELS = 'aeiouOU';
 const UNKNOWN_CLASS = 128;
@@ -24,7 +24,11 @@ const isVowel = sound => VOWELS.includes(String.fromCharCode(sound));
 export const getMatchScore = sound =>
   isVowel(sound) ? SOUND_SCORES.sameVowel : SOUND_SCORES.sameConsonant;
 
-const buildRow = (soundClass, nearSounds) => {
+/** Returns the cost of a script `sound` that was not heard. Speakers often drop vowels. */
+export const getDeletionCost = sound =>
+  isVowel(sound) ? DELETION_COSTS.vowel : DELETION_COSTS.consonant;
+
+const buildRow = (soundClass, { nearSounds, otherVowelScore }) => {
   const row = new Array(UNKNOWN_CLASS + 1).fill(SOUND_SCORES.unknown);
   if (soundClass === UNKNOWN_CLASS) {
     return row;
@@ -36,7 +40,7 @@ const buildRow = (soundClass, nearSounds) => {
   );
   for (const nearLetter of groups.join('')) {
     row[nearLetter.charCodeAt(0)] = isVowel(soundClass)
-      ? SOUND_SCORES.otherVowel
+      ? otherVowelScore
       : SOUND_SCORES.nearConsonant;
   }
   return row;
@@ -46,11 +50,11 @@ const buildRow = (soundClass, nearSounds) => {
  * Returns `getSubstitutionScores(sound)`: the scores, by sound class, for hearing `sound`
  * where the script has a different one.
  */
-export const createSoundScorer = nearSounds => {
+export const createSoundScorer = profile => {
   const rows = [];
   return sound => {
     const soundClass = getSoundClass(sound);
-    rows[soundClass] ??= buildRow(soundClass, nearSounds);
+    rows[soundClass] ??= buildRow(soundClass, profile);
     return rows[soundClass];
   };
 };

@@ -11,6 +11,8 @@ import { SPANISH } from './spanish.js';
  * - `normalizeWord(word)`: the spelling that the lock compares.
  * - `foldSounds(word)`: an approximate pronunciation, one ASCII letter per sound.
  * - `nearSounds`: groups of consonants that recognizers confuse.
+ * - `otherVowelScore`: the score for one vowel heard as another. It is negative where spelling
+ *   determines the vowel; otherwise unrelated speech matches by chance.
  * - `spokenForms`: the vocabulary for reading numbers, symbols and abbreviations aloud.
  */
 export const LANGUAGE_PROFILES = {

@@ -48,7 +48,8 @@ export const JAPANESE = {
   hasReliableSpacing: false,
   normalizeWord: normalizeKana,
   foldSounds: word => applyRewriteRules(normalizeKana(word), SOUND_RULES),
-  nearSounds: ['kg', 'td', 'sz', 'sSCj', 'bpv', 'hfw', 'mn', 'rld'],
+  nearSounds: ['kg', 'td', 'sz', 'sSCj', 'bpv', 'hfw', 'mn', 'rld', 'bdg'],
+  otherVowelScore: -0.5,
   spokenForms: {
     spellCardinal: value => [
       toCardinal(value),

@@ -13,6 +13,9 @@ const VOWELS = 'a,e,ia,ie,O,e,iO,e,o,ua,ue,ue,io,u,uO,ue,ui,iu,U,i,i'.split(
 const FINALS =
   ',g,k,gs,n,nj,n,d,l,lg,lm,lb,ls,lt,lp,l,m,b,bs,s,s,N,j,C,k,t,p,'.split(',');
 
+// Most formal sentences end in 습니다 or ㅂ니다, so only its last syllable counts as evidence.
+const FORMAL_ENDING = /(?:sU)?bnida/g;
+
 const foldSyllable = syllable => {
   const index = syllable.charCodeAt(0) - FIRST_SYLLABLE_CODE;
   const openIndex = Math.floor(index / FINALS.length);
@@ -43,8 +46,10 @@ export const KOREAN = {
   foldSounds: word =>
     normalizeWord(word)
       .replace(/[a-z]+/g, ENGLISH.foldSounds)
-      .replace(/[가-힣]/g, foldSyllable),
-  nearSounds: ['gk', 'dt', 'bpf', 'bv', 'jCs', 'mnN', 'lrn', 'bm', 'gN'],
+      .replace(/[가-힣]/g, foldSyllable)
+      .replace(FORMAL_ENDING, 'da'),
+  nearSounds: ['gk', 'dt', 'bpf', 'bv', 'jCs', 'mnN', 'lrn', 'bm', 'gN', 'bdg'],
+  otherVowelScore: -1,
   spokenForms: {
     spellCardinal,
     spellOrdinal: () => [],

@@ -47,7 +47,8 @@ export const PORTUGUESE = {
   normalizeWord,
   foldSounds: word =>
     applyRewriteRules(normalizeWord(word.replace(/ç/gi, 's')), SOUND_RULES),
-  nearSounds: ['pb', 'td', 'kg', 'fv', 'bv', 'sSj', 'mn', 'lr', 'ptk'],
+  nearSounds: ['pb', 'td', 'kg', 'fv', 'bv', 'sSj', 'mn', 'lr', 'ptk', 'bdg'],
+  otherVowelScore: -1,
   spokenForms: {
     spellCardinal,
     spellOrdinal: value => [

@@ -27,7 +27,8 @@ export const SPANISH = {
   hasReliableSpacing: true,
   normalizeWord,
   foldSounds: word => applyRewriteRules(normalizeWord(word), SOUND_RULES),
-  nearSounds: ['pbf', 'td', 'kgj', 'sC', 'Cy', 'mn', 'lrd', 'ptk'],
+  nearSounds: ['pbf', 'td', 'kgj', 'sC', 'Cy', 'mn', 'lrd', 'ptk', 'bdg'],
+  otherVowelScore: -1,
   spokenForms: {
     spellCardinal: value => [
       toCardinal(value),
