@@ -75,6 +75,29 @@ describe('when storage rejects writes', () => {
   });
 });
 
+describe('progress', () => {
+  const createPendingPromise = () => new Promise(() => {});
+
+  it('shows while a picked file is being imported', async () => {
+    const { services, controls } = await renderApp();
+    jest
+      .spyOn(services.importService, 'saveDraft')
+      .mockImplementation(createPendingPromise);
+    controls.queuePickedFile({ name: 'talk.txt', content: 'Good morning.' });
+    await pressControl('Open file');
+    expect(screen.getByText('Importing…')).toBeOnTheScreen();
+  });
+
+  it('shows while a script is being opened', async () => {
+    const { services } = await renderApp();
+    jest
+      .spyOn(services.scriptStorage, 'openScript')
+      .mockImplementation(createPendingPromise);
+    await openScript();
+    expect(screen.getByText('Opening…')).toBeOnTheScreen();
+  });
+});
+
 it('offers a way back to the Library after a render error', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const { services } = await renderApp();

@@ -16,9 +16,13 @@ export const useScriptImport = ({ onImported, onIncomingFile, onConflict }) => {
   const { i18n } = useTranslation();
   const [isImporting, setIsImporting] = useState(false);
 
-  const runWithProgress = async task => {
+  const showProgress = () => {
     clearError();
     setIsImporting(true);
+  };
+
+  const runWithProgress = async task => {
+    showProgress();
     await task();
     setIsImporting(false);
   };
@@ -59,27 +63,32 @@ export const useScriptImport = ({ onImported, onIncomingFile, onConflict }) => {
     }
   };
 
-  const importFrom = readDraft =>
-    runWithProgress(async () => {
-      // There is no draft after a failure, or when the picker was cancelled.
-      const { value: draft } = reportFailure(await readDraft());
-      if (draft) {
-        await importDraft(draft);
-      }
-    });
+  const importReadResult = async result => {
+    // There is no draft after a failure, or when the picker was cancelled.
+    const { value: draft } = reportFailure(result);
+    if (draft) {
+      await importDraft(draft);
+    }
+  };
+
+  const importPickedFile = async () => {
+    await importService.readPickedFile(showProgress).then(importReadResult);
+    setIsImporting(false);
+  };
+
+  const importClipboard = () =>
+    runWithProgress(() => importService.readClipboard().then(importReadResult));
 
   const importUri = useEffectEvent(uri => {
     onIncomingFile();
-    importFrom(() => importService.readFileAtUri(uri));
+    runWithProgress(() =>
+      importService.readFileAtUri(uri).then(importReadResult),
+    );
   });
   useEffect(
     () => incomingFiles.onFileUri(uri => importUri(uri)),
     [incomingFiles],
   );
 
-  return {
-    isImporting,
-    importPickedFile: () => importFrom(importService.readPickedFile),
-    importClipboard: () => importFrom(importService.readClipboard),
-  };
+  return { isImporting, importPickedFile, importClipboard };
 };

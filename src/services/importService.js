@@ -86,10 +86,11 @@ export const createImportService = ({
   };
 
   return {
-    /** The value is null if the reader cancels the picker. */
-    readPickedFile: () =>
+    /** Calls `onPickerClosed` before reading. The value is null if the picker is cancelled. */
+    readPickedFile: onPickerClosed =>
       catchReadFailure(async () => {
         const file = await fileSource.pickFile();
+        onPickerClosed?.();
         return file ? readAndReleaseFile(file) : createSuccess(null);
       }),
 

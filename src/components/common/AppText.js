@@ -16,6 +16,7 @@ export const AppText = ({
   const palette = usePalette();
   return (
     <Text
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         TEXT_VARIANTS[variant],
