@@ -9,7 +9,7 @@ const HASH_MULTIPLIER = 61;
 const BUCKET_COUNT = 16_384;
 // A slice ends at either limit. A token costs far more the first time its text occurs.
 const SLICE_LIMITS = { durationMs: 2, tokenCount: 2000 };
-const MAX_RESULTS_PER_DIRECTION = 4;
+const MAX_RESULTS_PER_DIRECTION = 3;
 const MAX_PROBES_PER_DIRECTION = 64;
 
 const hashKey = sounds => {
@@ -19,6 +19,12 @@ const hashKey = sounds => {
   }
   return hash;
 };
+
+/** A frequent key says little about the position, so only its nearest token is tried. */
+const selectResults = nearestFirst =>
+  nearestFirst.length > MAX_RESULTS_PER_DIRECTION
+    ? nearestFirst.slice(0, 1)
+    : nearestFirst;
 
 /**
  * Creates a hash index from keys to tokens, which is built incrementally.
@@ -84,8 +90,8 @@ export const createRecoveryIndex = ({ tokens }, lexicon) => {
     );
     const hasKey = tokenIndex => hashes[tokenIndex] === hash;
     return [
-      ...behind.filter(hasKey).slice(-MAX_RESULTS_PER_DIRECTION),
-      ...ahead.filter(hasKey).slice(0, MAX_RESULTS_PER_DIRECTION),
+      ...selectResults(behind.reverse().filter(hasKey)),
+      ...selectResults(ahead.filter(hasKey)),
     ];
   };
 

@@ -100,37 +100,34 @@ export const createSoundGraph = ({
       : [...firstNodes, ...listFirstNodes(alternativeToken, silentCount + 1)];
   };
 
-  const listArcs = (node, deletionCount, deletionCost) => {
+  const collectArcs = (arcs, node, deletionCount, deletionCost) => {
     // A deletion next to a cue would let one stray sound carry the cursor across the cue.
     const maxCount =
       !node.next && isOptionalBoundary(node.tokenIndex + 1)
         ? 0
         : MAX_DELETION_COUNT;
     if (deletionCount > maxCount) {
-      return [];
+      return;
     }
     const targets = node.next
       ? [node.next]
       : listFirstNodes(node.tokenIndex + 1, 0);
     const cost = deletionCount === 0 ? 0 : DELETION_RUN_COST + deletionCost;
-    const arcs = targets.map(target => ({ target, cost }));
-    if (deletionCount === maxCount) {
-      return arcs;
-    }
-    return arcs.concat(
-      targets.flatMap(target =>
-        listArcs(
-          target,
-          deletionCount + 1,
-          deletionCost + getDeletionCost(target.sound),
-        ),
-      ),
-    );
+    targets.forEach(target => {
+      arcs.push({ target, cost });
+      if (deletionCount < maxCount) {
+        const nextCost = deletionCost + getDeletionCost(target.sound);
+        collectArcs(arcs, target, deletionCount + 1, nextCost);
+      }
+    });
   };
 
   /** Returns the sounds that can be heard after `node`, as `{ target, cost }`. */
   const getArcs = node => {
-    node.arcs ??= listArcs(node, 0, 0);
+    if (node.arcs === null) {
+      node.arcs = [];
+      collectArcs(node.arcs, node, 0, 0);
+    }
     return node.arcs;
   };
 

@@ -13,12 +13,14 @@ const SOUND_SCORES = {
 const DELETION_COSTS = { consonant: 0.7, vowel: 0.2 };
 
 const VOWELS = 'aeiouOU';
+const VOWEL_CODES = new Set([...VOWELS].map(vowel => vowel.charCodeAt(0)));
+// All sounds outside ASCII share one class.
 const UNKNOWN_CLASS = 128;
 
 /** Returns the index of the character code `sound` in a row of `createSoundScorer`. */
 export const getSoundClass = sound => Math.min(sound, UNKNOWN_CLASS);
 
-const isVowel = sound => VOWELS.includes(String.fromCharCode(sound));
+const isVowel = sound => VOWEL_CODES.has(sound);
 
 /** Returns the score for hearing exactly the script's `sound`. */
 export const getMatchScore = sound =>
