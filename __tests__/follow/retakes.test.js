@@ -31,6 +31,13 @@ describe('with followRetakes', () => {
     expect(reader.getCursorText()).toBe(expectedText);
   });
 
+  test('a revised partial does not undo a retake', () => {
+    const reader = readFourSentences(OPTIONS);
+    reader.sendHypothesis('press one finger gently');
+    reader.sendHypothesis('press one finger uh');
+    expect(reader.getCursorText()).toBe('gently');
+  });
+
   test('a phrase quoted in an ad-lib does not move the cursor', () => {
     const reader = readFourSentences(OPTIONS);
     reader.speakUtterances('remember i said feels smooth under your hands');

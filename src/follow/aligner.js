@@ -6,8 +6,8 @@ import { createSoundGraph } from './soundGraph.js';
 
 /** The cost of leaving the script, which readers mostly do between sentences. */
 const EXIT_COSTS = { sentenceEnd: 3, midSentence: 4.5 };
-// The evidence needed to advance into a new sentence, where ad-libs tend to start.
-const SENTENCE_START_EVIDENCE = 3.5;
+// The evidence needed to advance after a sentence or a pause, where ad-libs and repeats start.
+const BOUNDARY_EVIDENCE = 3.5;
 // A path with this much evidence is a longer match than the lock asks for.
 const LONG_MATCH = { evidence: 17, coverage: 4 };
 
@@ -49,6 +49,15 @@ export const createInitialState = cursorToken => ({
   isLongMatch: false,
 });
 
+/** Returns the AlignmentState after a pause in the speech. */
+export const applyPause = state => ({
+  ...state,
+  minAdvanceScore: Math.max(
+    state.minAdvanceScore,
+    state.bestScore + BOUNDARY_EVIDENCE,
+  ),
+});
+
 const findBestPath = paths =>
   paths.reduce(
     (best, path) => (path.score > best.score ? path : best),
@@ -86,7 +95,7 @@ export const createAligner = context => {
 
   const getMinAdvanceScore = (cursorToken, score) => {
     if (isSentenceEnd(cursorToken)) {
-      return score + SENTENCE_START_EVIDENCE;
+      return score + BOUNDARY_EVIDENCE;
     }
     // The final token ends playback, so the speech since the cursor must fit it on balance.
     return cursorToken + 1 === finalToken ? score : 0;

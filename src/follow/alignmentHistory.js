@@ -1,4 +1,4 @@
-import { createInitialState } from './aligner.js';
+import { applyPause, createInitialState } from './aligner.js';
 import { KEY_LENGTH } from './recoveryIndex.js';
 import { MAX_REVISED_WORDS } from './utterance.js';
 
@@ -75,5 +75,12 @@ export const createAlignmentHistory = (
     }
   };
 
-  return { getState, getWords, replaceWords };
+  const recordPause = () => {
+    const lastStep = steps.at(-1);
+    if (lastStep) {
+      lastStep.state = applyPause(lastStep.state);
+    }
+  };
+
+  return { getState, getWords, recordPause, replaceWords };
 };

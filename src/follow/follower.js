@@ -56,7 +56,7 @@ export const createFollower = (
       min: -1,
       max: parsedScript.tokens.count - 1,
     });
-    utterance.discardHeardWords();
+    utterance.freezeHeardWords();
     restartAlignment();
   };
 
@@ -75,11 +75,12 @@ export const createFollower = (
     }
     const isFirstMatch = lastMatchMs === -Infinity;
     const minBackwardCount = isFirstMatch ? 1 : MIN_BACKWARD_TOKENS;
-    if (
-      backwardCount < 0 ||
-      (state.isMatch && backwardCount >= minBackwardCount)
-    ) {
+    if (backwardCount < 0) {
       cursorToken = state.cursorToken;
+    } else if (state.isMatch && backwardCount >= minBackwardCount) {
+      cursorToken = state.cursorToken;
+      // A revision of these words could otherwise undo the move, and the text would bounce.
+      utterance.freezeHeardWords();
     }
     return state.isMatch;
   };
@@ -107,27 +108,24 @@ export const createFollower = (
     return match !== undefined;
   };
 
-  const isNoise = hypothesis =>
-    !hypothesis.includes(' ') &&
-    lexicon
-      .getHeardWords(hypothesis)
-      .every(word => word.sounds.length < MIN_UTTERANCE_SOUNDS) &&
-    history.getState().cursorToken < finalToken;
-
-  const followNewSpeech = (hypothesis, timeMs) => {
-    isMatch = isLockedAt(timeMs)
-      ? !isNoise(hypothesis) && followAlignment()
-      : acquireLock();
+  const followNewSpeech = timeMs => {
+    isMatch = isLockedAt(timeMs) ? followAlignment() : acquireLock();
     lastSpeechMs = timeMs;
     if (isMatch) {
       lastMatchMs = timeMs;
     }
   };
 
-  const followEnding = timeMs => {
+  const followEnding = (hypothesis, timeMs) => {
+    const isNoise =
+      !hypothesis.includes(' ') &&
+      lexicon
+        .getHeardWords(hypothesis)
+        .every(word => word.sounds.length < MIN_UTTERANCE_SOUNDS);
+    const mayBeMisheard = isLockedAt(timeMs) && !isNoise;
     if (
       isEndingRecognized(context, cursorToken, history.getWords()) ||
-      (isLockedAt(timeMs) && isEndingMisheard(context, history.getState()))
+      (mayBeMisheard && isEndingMisheard(context, history.getState()))
     ) {
       cursorToken = Math.max(cursorToken, finalToken);
       isMatch = true;
@@ -144,6 +142,7 @@ export const createFollower = (
       text,
       isFinal,
     );
+    // Words from before a long silence do not count toward the next lock.
     if (timeMs - lastSpeechMs > LOCK_TIMEOUT_MS) {
       restartAlignment();
     }
@@ -153,10 +152,11 @@ export const createFollower = (
     );
 
     if (addedTexts.length > 0) {
-      followNewSpeech(text, timeMs);
+      followNewSpeech(timeMs);
     }
-    if (isFinal && !isNoise(text)) {
-      followEnding(timeMs);
+    if (isFinal) {
+      history.recordPause();
+      followEnding(text, timeMs);
     }
     return { cursorToken, isMatch, isFinished: cursorToken >= finalToken };
   };

@@ -23,7 +23,7 @@ const IRREVERSIBLE_MARGIN = { perWord: 2, max: 16 };
 
 const SOUNDS_PER_WORD = 4;
 // The first words of a retake may be misheard.
-const MAX_RETAKE_START_WORDS = 2;
+const MAX_RETAKE_START_WORDS = 3;
 /** Tokens this close to each other count as the same position. */
 export const SAME_POSITION_TOKENS = 3;
 // Passages that are still tied after this many words are copies, and any of them will do.

@@ -44,26 +44,23 @@ const diffTexts = (previousTexts, texts) => {
 /** Tracks the recognizer's current utterance, whose whole text every hypothesis repeats. */
 export const createUtteranceTracker = () => {
   let currentTexts = [];
-  let discardedLetterCount = 0;
+  let frozenLetterCount = 0;
   let previousFinal = null;
 
   /** Makes the next hypothesis the start of a new utterance. */
   const endUtterance = () => {
     currentTexts = [];
-    discardedLetterCount = 0;
+    frozenLetterCount = 0;
     previousFinal = null;
   };
 
   /** Excludes the words heard so far from all later revisions of this utterance. */
-  const discardHeardWords = () => {
-    discardedLetterCount = Math.max(
-      discardedLetterCount,
-      countLetters(currentTexts),
-    );
+  const freezeHeardWords = () => {
+    frozenLetterCount = Math.max(frozenLetterCount, countLetters(currentTexts));
   };
 
-  const omitDiscarded = texts =>
-    texts.slice(countTextsWithin(texts, discardedLetterCount));
+  const omitFrozen = texts =>
+    texts.slice(countTextsWithin(texts, frozenLetterCount));
 
   /** Returns how `hypothesis` changes the end of the speech: `{ removedTexts, addedTexts }`. */
   const applyHypothesis = (hypothesis, isFinal) => {
@@ -71,10 +68,7 @@ export const createUtteranceTracker = () => {
       return { removedTexts: [], addedTexts: [] };
     }
     const texts = splitWords(hypothesis);
-    const revision = diffTexts(
-      omitDiscarded(currentTexts),
-      omitDiscarded(texts),
-    );
+    const revision = diffTexts(omitFrozen(currentTexts), omitFrozen(texts));
     currentTexts = texts;
     if (isFinal) {
       endUtterance();
@@ -83,5 +77,5 @@ export const createUtteranceTracker = () => {
     return revision;
   };
 
-  return { applyHypothesis, discardHeardWords, endUtterance };
+  return { applyHypothesis, freezeHeardWords, endUtterance };
 };
