@@ -65,8 +65,8 @@ const findBestPath = paths =>
   );
 
 /**
- * Returns `alignWord(state, sounds, distantTokens)`, which computes the AlignmentState after
- * one heard word. It searches the window around the cursor and the `distantTokens`.
+ * Returns `alignWord(state, sounds, findDistantTokens)`, which computes the AlignmentState
+ * after one heard word. Distant tokens are searched only when nothing in the window fits.
  */
 export const createAligner = context => {
   const { parsedScript, profile, searchWindow, finalToken } = context;
@@ -127,12 +127,7 @@ export const createAligner = context => {
     };
   };
 
-  return (state, sounds, distantTokens) => {
-    const windowTokens = searchWindow.listTokens(state.cursorToken);
-    const entries = windowTokens
-      .map(token => createEntry(state, token.tokenIndex, token.distance))
-      .concat(distantTokens.map(index => createEntry(state, index, Infinity)));
-    const paths = extendPaths(state, entries, sounds);
+  const evaluatePaths = (state, sounds, paths, lastWindowToken) => {
     const heardWordCount = state.heardWordCount + getWordWeight(sounds);
     const nextState = { ...state, paths, heardWordCount };
     if (paths.length === 0) {
@@ -143,7 +138,7 @@ export const createAligner = context => {
     const coverage = heardWordCount - bestPath.entry.heardWordCount;
     const isInWindow =
       bestPath.node.cursorToken >= state.cursorToken - WINDOW.behind &&
-      bestPath.node.cursorToken <= windowTokens.at(-1).tokenIndex;
+      bestPath.node.cursorToken <= lastWindowToken;
     return isMoveJustified(context, state, {
       bestPath,
       paths,
@@ -152,5 +147,34 @@ export const createAligner = context => {
     })
       ? moveCursor(nextState, bestPath, coverage)
       : holdCursor(nextState, bestPath.score, sounds);
+  };
+
+  return (state, sounds, findDistantTokens) => {
+    const windowTokens = searchWindow.listTokens(state.cursorToken);
+    const lastWindowToken = windowTokens.at(-1)?.tokenIndex;
+    const entries = windowTokens.map(token =>
+      createEntry(state, token.tokenIndex, token.distance),
+    );
+    const paths = extendPaths(state.paths, entries, sounds, state.bestScore);
+    const windowState = evaluatePaths(state, sounds, paths, lastWindowToken);
+    if (windowState.isMatch) {
+      return windowState;
+    }
+
+    const distantEntries = findDistantTokens().map(tokenIndex =>
+      createEntry(state, tokenIndex, Infinity),
+    );
+    const distantPaths = extendPaths(
+      [],
+      distantEntries,
+      sounds,
+      state.bestScore,
+    );
+    return evaluatePaths(
+      state,
+      sounds,
+      paths.concat(distantPaths),
+      lastWindowToken,
+    );
   };
 };

@@ -33,20 +33,17 @@ export const createAlignmentHistory = (
 
   const findDistantTokens = (words, index, state) => {
     const key = getRecoveryKey(words, index);
-    // The index is searched only when nothing in the window fits.
-    return state.isMatch || key === null
-      ? []
-      : recoveryIndex.findTokens(key, state.cursorToken);
+    return key === null ? [] : recoveryIndex.findTokens(key, state.cursorToken);
   };
 
   const appendStep = words => {
     const word = words[steps.length];
-    const windowState = alignWord(getState(), word.sounds, []);
-    const distantTokens = findDistantTokens(words, steps.length, windowState);
-    const state =
-      distantTokens.length === 0
-        ? windowState
-        : alignWord(getState(), word.sounds, distantTokens);
+    const previousState = getState();
+    let distantTokens = [];
+    const state = alignWord(previousState, word.sounds, () => {
+      distantTokens = findDistantTokens(words, steps.length, previousState);
+      return distantTokens;
+    });
     steps.push({ word, distantTokens, state });
   };
 
@@ -59,6 +56,7 @@ export const createAlignmentHistory = (
     const staleIndex = steps.findIndex(
       ({ distantTokens, state }, index) =>
         index > steps.length - KEY_LENGTH &&
+        !state.isMatch &&
         findDistantTokens(words, index, state).some(
           token => !distantTokens.includes(token),
         ),

@@ -32,9 +32,9 @@ const addPath = (paths, node, score, entry) => {
 };
 
 /**
- * Creates a Viterbi beam search over `graph`. The returned `extendPaths(state, entries,
- * sounds)` aligns the `sounds` of one heard word, both by continuing the paths of `state`
- * and by starting one at each of `entries`, and returns the surviving paths.
+ * Creates a Viterbi beam search over `graph`. The returned function aligns the `sounds` of
+ * one heard word, both by continuing `previousPaths` and by starting a path at each of
+ * `entries`. It returns the paths that stay within the beam of `bestScore`.
  */
 export const createBeamSearch = (graph, profile) => {
   const getSubstitutionScores = createSoundScorer(profile);
@@ -76,14 +76,17 @@ export const createBeamSearch = (graph, profile) => {
           node.sound === sound
             ? matchScore
             : substitutionScores[node.soundClass];
-        addPath(paths, node, entry.score + gain, entry);
+        // Only a token's usual reading may start with a wrong sound; numbers have many others.
+        if (index === 0 || gain > 0) {
+          addPath(paths, node, entry.score + gain, entry);
+        }
       }
     });
   };
 
-  return (state, entries, sounds) => {
-    const minScore = state.bestScore - BEAM.belowBest;
-    let paths = consumeSound(state.paths, sounds.charCodeAt(0), minScore);
+  return (previousPaths, entries, sounds, bestScore) => {
+    const minScore = bestScore - BEAM.belowBest;
+    let paths = consumeSound(previousPaths, sounds.charCodeAt(0), minScore);
     startPaths(paths, entries, sounds.charCodeAt(0));
     for (let index = 1; index < sounds.length; index += 1) {
       paths = consumeSound(paths, sounds.charCodeAt(index), minScore);
