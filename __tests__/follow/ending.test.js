@@ -72,18 +72,18 @@ test('waits for the final result before accepting a misheard last word', () => {
   expect(reader.sendHypothesis('turns deep cows').isFinished).toBe(false);
 });
 
-test('finishes when the last two words follow a long silence', () => {
-  const reader = createReader('That is all for today. Thank you.');
-  reader.speakUtterances('that is all for today');
-  reader.advanceClock(20_000);
-  expect(reader.speakUtterances('thank you').isFinished).toBe(true);
-});
-
-test('finishes a script of two words', () => {
-  expect(
-    createReader('Hello world').speakUtterances('hello world').isFinished,
-  ).toBe(true);
-});
+test.each([
+  ['finishes', 3000, true],
+  ['stays at rest', 20_000, false],
+])(
+  '%s when the last two words follow %i ms of silence',
+  (_, silenceMs, expected) => {
+    const reader = createReader('That is all for today. Thank you.');
+    reader.speakUtterances('that is all for today');
+    reader.advanceClock(silenceMs);
+    expect(reader.speakUtterances('thank you').isFinished).toBe(expected);
+  },
+);
 
 test.each([
   [

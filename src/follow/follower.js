@@ -116,16 +116,15 @@ export const createFollower = (
     }
   };
 
-  const followEnding = (hypothesis, timeMs) => {
+  const followEnding = hypothesis => {
     const isNoise =
       !hypothesis.includes(' ') &&
       lexicon
         .getHeardWords(hypothesis)
         .every(word => word.sounds.length < MIN_UTTERANCE_SOUNDS);
-    const mayBeMisheard = isLockedAt(timeMs) && !isNoise;
     if (
       isEndingRecognized(context, cursorToken, history.getWords()) ||
-      (mayBeMisheard && isEndingMisheard(context, history.getState()))
+      (!isNoise && isEndingMisheard(context, history.getState()))
     ) {
       cursorToken = Math.max(cursorToken, finalToken);
       isMatch = true;
@@ -156,7 +155,9 @@ export const createFollower = (
     }
     if (isFinal) {
       history.recordPause();
-      followEnding(text, timeMs);
+      if (isLockedAt(timeMs)) {
+        followEnding(text);
+      }
     }
     return { cursorToken, isMatch, isFinished: cursorToken >= finalToken };
   };

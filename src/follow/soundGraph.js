@@ -1,5 +1,4 @@
-import { isSentenceBoundary } from '../script/sentenceBoundary.js';
-import { findBlockOfToken, getTokenText } from '../script/tokens.js';
+import { isWrittenSentenceStart } from '../script/sentences.js';
 import { memoizeBounded } from '../utils/boundedCache.js';
 import { getDeletionCost, getSoundClass } from './soundScores.js';
 
@@ -77,12 +76,7 @@ export const createSoundGraph = ({
       canBeSilent: firstNodes.includes(null),
       isSentenceStart:
         isOptionalBoundary(tokenIndex) ||
-        findBlockOfToken(parsedScript, tokenIndex) !==
-          findBlockOfToken(parsedScript, tokenIndex - 1) ||
-        isSentenceBoundary(
-          getTokenText(parsedScript, tokenIndex - 1),
-          getTokenText(parsedScript, tokenIndex),
-        ),
+        isWrittenSentenceStart(parsedScript, tokenIndex),
     };
   }, CACHE_SIZE);
 

@@ -5,7 +5,8 @@ import { findBlockOfToken, getTokenText } from './tokens.js';
 // Unpunctuated text is divided at the token indexes that are multiples of this.
 const FORCED_START_INTERVAL = 60;
 
-const isWrittenStart = (parsedScript, index) =>
+/** Returns whether punctuation or a block start begins a sentence at token `index`. */
+export const isWrittenSentenceStart = (parsedScript, index) =>
   index <= 0 ||
   index >= parsedScript.tokens.count ||
   findBlockOfToken(parsedScript, index - 1) !==
@@ -21,8 +22,8 @@ const isForcedStart = (parsedScript, index) => {
   }
   for (let distance = 1; distance < FORCED_START_INTERVAL; distance += 1) {
     if (
-      isWrittenStart(parsedScript, index - distance) ||
-      isWrittenStart(parsedScript, index + distance)
+      isWrittenSentenceStart(parsedScript, index - distance) ||
+      isWrittenSentenceStart(parsedScript, index + distance)
     ) {
       return false;
     }
@@ -31,7 +32,8 @@ const isForcedStart = (parsedScript, index) => {
 };
 
 const isSentenceStart = (parsedScript, index) =>
-  isWrittenStart(parsedScript, index) || isForcedStart(parsedScript, index);
+  isWrittenSentenceStart(parsedScript, index) ||
+  isForcedStart(parsedScript, index);
 
 /**
  * Returns the first token of the sentence that contains `tokenIndex`, which is
