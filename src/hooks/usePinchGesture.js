@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo } from 'react';
+import { startTransition, useLayoutEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -12,12 +12,13 @@ const { min: MIN_FONT_SIZE, max: MAX_FONT_SIZE } =
 const RELAYOUT_INTERVAL_MS = 300;
 
 /** Returns the pinch gesture and the font size it currently shows. `saveFontSize` runs when it ends. */
-export const usePinchGesture = (scroll, fontSize, saveFontSize) => {
-  const liveFontSize = useSharedValue(fontSize);
+export const usePinchGesture = (scroll, geometry, saveFontSize) => {
+  const liveFontSize = useSharedValue(geometry.fontSize);
+  const startFontSize = useSharedValue(geometry.fontSize);
 
   useLayoutEffect(() => {
-    liveFontSize.set(fontSize);
-  }, [liveFontSize, fontSize]);
+    liveFontSize.set(geometry.fontSize);
+  }, [liveFontSize, geometry]);
 
   const pinchGesture = useMemo(() => {
     let relayoutTimeoutId = null;
@@ -35,12 +36,20 @@ export const usePinchGesture = (scroll, fontSize, saveFontSize) => {
     };
     const completePinch = size => {
       layOutAtLiveSize();
-      saveFontSize(size);
+      // The text already has this size, so the controls can render between frames.
+      startTransition(() => {
+        saveFontSize(size);
+      });
     };
 
     return Gesture.Pinch()
+      .onStart(() => {
+        startFontSize.set(liveFontSize.get());
+      })
       .onUpdate(({ scale }) => {
-        liveFontSize.set(clamp(fontSize * scale, MIN_FONT_SIZE, MAX_FONT_SIZE));
+        liveFontSize.set(
+          clamp(startFontSize.get() * scale, MIN_FONT_SIZE, MAX_FONT_SIZE),
+        );
         scheduleOnRN(scheduleRelayout);
       })
       .onEnd(() => {
@@ -48,7 +57,7 @@ export const usePinchGesture = (scroll, fontSize, saveFontSize) => {
         liveFontSize.set(size);
         scheduleOnRN(completePinch, size);
       });
-  }, [scroll, fontSize, saveFontSize, liveFontSize]);
+  }, [scroll, saveFontSize, liveFontSize, startFontSize]);
 
   return { pinchGesture, liveFontSize };
 };

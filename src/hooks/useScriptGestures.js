@@ -17,7 +17,7 @@ export const useScriptGestures = ({
   );
   const { pinchGesture, liveFontSize } = usePinchGesture(
     scroll,
-    geometry.fontSize,
+    geometry,
     saveFontSize,
   );
 
