@@ -46,6 +46,18 @@ test.describe('while paused', () => {
       .toBeGreaterThan(50);
   });
 
+  test('a pinched size that cannot be saved is reported', async ({
+    app,
+    device,
+    touch,
+  }) => {
+    await device.setStorageFailure({ writes: true });
+
+    await touch.pinchScreen(100, 220);
+
+    await expect(app.alert).toContainText('Couldn’t save');
+  });
+
   test('the size applies to this script only', async ({ app, script }) => {
     await app.tapButton('Larger text');
     await app.tapButton('Back');
