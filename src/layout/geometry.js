@@ -16,15 +16,17 @@ export const computeGeometry = (
   );
   const lineSpacing = settings.lineSpacingPct / 100;
   const guideY = (height * settings.guideLinePct) / 100;
-  const minFlippedGuideY = bottomBarHeight + (fontSize * lineSpacing) / 2;
+  // The bottom bar does not flip, so it covers the top of a vertically flipped script.
+  const visibleTop = settings.flipVertical ? bottomBarHeight : 0;
   return {
     width,
     height,
     fontSize,
     columnWidth,
     columnLeft: (width - columnWidth) / 2,
-    // Flipped, a guide near the top is drawn near the bottom, where the bar must not cover it.
-    guideY: settings.flipVertical ? Math.max(guideY, minFlippedGuideY) : guideY,
+    visibleTop,
+    visibleBottom: visibleTop + height - bottomBarHeight,
+    guideY: Math.max(guideY, visibleTop + (fontSize * lineSpacing) / 2),
     lineSpacing,
     isCentered: settings.textAlign === 'center',
     isMirrored: settings.mirror,

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook.js';
 import { SPACING } from '../../theme/Metrics.js';
+import { clampToRange } from '../../utils/range.js';
 import { AppText } from '../common/AppText.js';
 import { useAnnouncement } from '../common/useAnnouncement.js';
 
@@ -10,9 +11,13 @@ const DIAMETER = 128;
 export const Countdown = ({ seconds, geometry }) => {
   const styles = useStyles();
   useAnnouncement(String(seconds));
-  const { guideY, height, fontSize } = geometry;
-  const top =
+  const { guideY, height, fontSize, visibleTop, visibleBottom } = geometry;
+  const preferredTop =
     guideY < height / 2 ? guideY + fontSize : guideY - fontSize - DIAMETER;
+  const top = clampToRange(preferredTop, {
+    min: visibleTop,
+    max: visibleBottom - DIAMETER,
+  });
 
   return (
     <View testID="countdown" role="timer" style={[styles.circle, { top }]}>
