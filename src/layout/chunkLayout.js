@@ -1,5 +1,5 @@
 import { BLOCK_KIND } from '../constants/script.js';
-import { findTokenAtOffset } from '../script/tokens.js';
+import { findFirstTokenFrom } from '../script/tokens.js';
 import { findLastIndexAtMost } from '../utils/binarySearch.js';
 import { findChunkStart } from './chunkBoundaries.js';
 import { measureText } from './glyphWidths.js';
@@ -78,8 +78,8 @@ const layOutLine = (
       (hasGap ? Math.round(geometry.fontSize * PARAGRAPH_GAP_EM) : 0),
     height: Math.round(font.fontSize * geometry.lineSpacing),
     // The tokens that start on this line; `endToken` is exclusive.
-    firstToken: findTokenAtOffset(parsedScript, start - 1) + 1,
-    endToken: findTokenAtOffset(parsedScript, end - 1) + 1,
+    firstToken: findFirstTokenFrom(parsedScript, start),
+    endToken: findFirstTokenFrom(parsedScript, end),
     cueRanges: findCueRanges(parsedScript, start, end),
   };
 };

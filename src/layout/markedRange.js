@@ -1,4 +1,4 @@
-import { findTokenAtOffset } from '../script/tokens.js';
+import { findFirstTokenFrom } from '../script/tokens.js';
 import { findLastIndexAtMost } from '../utils/binarySearch.js';
 
 /**
@@ -15,7 +15,7 @@ export const findMarkedRange = (parsedScript, cursorToken) => {
     if (tokens.starts[tokenIndex] >= cueEnd) {
       break;
     }
-    tokenIndex = findTokenAtOffset(parsedScript, cueEnd - 1) + 1;
+    tokenIndex = findFirstTokenFrom(parsedScript, cueEnd);
   }
   return {
     start: cursorToken < 0 ? 0 : tokens.starts[cursorToken + 1] ?? text.length,

@@ -1,3 +1,4 @@
+import { RECOGNIZER_ERROR } from '../constants/recognizer.js';
 import { createEmitter } from '../utils/emitter.js';
 import {
   isSessionActive,
@@ -63,7 +64,7 @@ export const createPlaybackController = (
     }
     cancelAttempt();
     dispatch(
-      errorCode === 'interrupted'
+      errorCode === RECOGNIZER_ERROR.INTERRUPTED
         ? { type: 'paused' }
         : { type: 'failed', errorCode },
     );

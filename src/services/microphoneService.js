@@ -1,3 +1,4 @@
+import { RECOGNIZER_ERROR } from '../constants/recognizer.js';
 import { createFailure, createSuccess } from '../utils/result.js';
 
 /**
@@ -18,8 +19,8 @@ export const createMicrophoneService = ({ permissions, platform }) => {
         status =>
           status === RESULTS.GRANTED
             ? createSuccess()
-            : createFailure('no_mic_permission'),
-        () => createFailure('mic_unavailable'),
+            : createFailure(RECOGNIZER_ERROR.NO_MIC_PERMISSION),
+        () => createFailure(RECOGNIZER_ERROR.MIC_UNAVAILABLE),
       ),
 
     openSystemSettings: () =>

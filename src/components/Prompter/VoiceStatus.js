@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { RECOGNIZER_ERROR } from '../../constants/recognizer.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/Metrics.js';
 import { AppText } from '../common/AppText.js';
 import { useAnnouncement } from '../common/useAnnouncement.js';
@@ -7,7 +8,7 @@ import { LevelMeter } from './LevelMeter.js';
 import { MicrophoneIndicator } from './MicrophoneIndicator.js';
 
 const getStatusKey = (state, errorCode) => {
-  if (errorCode === 'no_mic_permission') {
+  if (errorCode === RECOGNIZER_ERROR.NO_MIC_PERMISSION) {
     return 'noPermission';
   }
   return state === 'idle' || state === 'error' ? 'paused' : state;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorBanner } from '../../components/common/ErrorBanner.js';
 import { useContentPadding } from '../../components/common/useContentPadding.js';
+import { RECOGNIZER_ERROR } from '../../constants/recognizer.js';
 import { useErrorReport } from '../../context/ErrorReportContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useSettings } from '../../context/SettingsContext.js';
@@ -28,7 +29,7 @@ export const SessionErrorBanner = ({ playback }) => {
   };
 
   const getBannerProps = () => {
-    if (errorCode === 'no_mic_permission') {
+    if (errorCode === RECOGNIZER_ERROR.NO_MIC_PERMISSION) {
       return {
         code: errorCode,
         action: {
@@ -37,7 +38,10 @@ export const SessionErrorBanner = ({ playback }) => {
         },
       };
     }
-    if (errorCode === 'model_load' && settings.model === 'accurate') {
+    if (
+      errorCode === RECOGNIZER_ERROR.MODEL_LOAD &&
+      settings.model === 'accurate'
+    ) {
       return {
         code: 'accurate_model_load',
         action: {
