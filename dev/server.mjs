@@ -1,7 +1,7 @@
 /** `npm run dev [-- --port PORT]`: serves the app to a browser with Metro. */
 import { parseArgs } from 'node:util';
 import Metro from 'metro';
-import { resolveProjectPath } from './server/paths.mjs';
+import { resolveProjectPath } from '../tools/paths.mjs';
 import {
   BUNDLE_ROUTE,
   LOOPBACK_HOST,

@@ -4,9 +4,7 @@
  */
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-
-const resolveProjectPath = relativePath =>
-  path.resolve(import.meta.dirname, '..', relativePath);
+import { resolveProjectPath } from './paths.mjs';
 
 const modelsDirectory =
   process.argv[2] ?? resolveProjectPath('models/unpacked/vosk-models');

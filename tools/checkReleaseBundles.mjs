@@ -5,8 +5,8 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { PROJECT_ROOT } from './paths.mjs';
 
-const PROJECT_ROOT = path.resolve(import.meta.dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/bundles');
 const REACT_NATIVE_CLI = 'node_modules/react-native/cli.js';
 const HERMESC_BY_HOST = {

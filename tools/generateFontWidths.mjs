@@ -1,13 +1,10 @@
 // Writes the bundled font's advance widths, which src/layout uses to break lines.
 import { writeFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import { openSync } from 'fontkit';
+import { resolveProjectPath } from './paths.mjs';
 
 const UNITS_PER_EM = 1000;
 const LAST_BMP_CODE_POINT = 0xffff;
-
-const resolveProjectPath = path =>
-  fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 /** Returns `[firstCodePoint, length, width]` for each run of consecutive glyphs of equal width. */
 const readWidthRuns = weight => {

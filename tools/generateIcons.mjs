@@ -3,8 +3,8 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 import { PNG } from 'pngjs';
+import { resolveProjectPath } from './paths.mjs';
 
-const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 const IOS_ASSETS = 'ios/Cuewren/Images.xcassets';
 
@@ -17,7 +17,7 @@ const IOS_ICON_PIXELS = 1024;
 const PNG_COLOR_TYPE_RGB = 2;
 
 const SOURCE_SVG = readFileSync(
-  path.join(PROJECT_DIRECTORY, 'assets/icon/icon.svg'),
+  resolveProjectPath('assets/icon/icon.svg'),
   'utf8',
 );
 
@@ -49,7 +49,7 @@ const removeAlphaChannel = png =>
   PNG.sync.write(PNG.sync.read(png), { colorType: PNG_COLOR_TYPE_RGB });
 
 const writeImage = (relativePath, png) => {
-  const filePath = path.join(PROJECT_DIRECTORY, relativePath);
+  const filePath = resolveProjectPath(relativePath);
   mkdirSync(path.dirname(filePath), { recursive: true });
   writeFileSync(filePath, png);
 };

@@ -3,7 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import Metro from 'metro';
-import { resolveProjectPath } from './paths.mjs';
+import { resolveProjectPath } from '../../tools/paths.mjs';
 import {
   BUNDLE_ROUTE,
   LOOPBACK_HOST,

@@ -1,7 +1,7 @@
 import { createReadStream, existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { resolveProjectPath } from './paths.mjs';
+import { resolveProjectPath } from '../../tools/paths.mjs';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 

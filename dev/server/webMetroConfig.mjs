@@ -1,7 +1,7 @@
 import path from 'node:path';
 import Metro from 'metro';
 import phoneConfig from '../../metro.config.js';
-import { PROJECT_ROOT, resolveProjectPath } from './paths.mjs';
+import { PROJECT_ROOT, resolveProjectPath } from '../../tools/paths.mjs';
 
 const UNWATCHED_DIRECTORIES = [
   'android',

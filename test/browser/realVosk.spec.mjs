@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { resolveProjectPath } from '../../dev/server/paths.mjs';
+import { resolveProjectPath } from '../../tools/paths.mjs';
 import { serveProductionBundle } from '../../dev/server/productionServer.mjs';
 import { synthesizeTones } from '../toneModel/toneModel.mjs';
 import { createToneModelZip } from '../toneModel/toneModelZip.mjs';

@@ -6,6 +6,7 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { ensureLibvosk } from '../../tools/libvosk.mjs';
+import { PROJECT_ROOT } from '../../tools/paths.mjs';
 
 const BUILD_DIRECTORY = 'build/native';
 const DRIVER_DIRECTORY = 'test/native/drivers';
@@ -89,7 +90,7 @@ const compileCppDriver = (sanitizer, libraryDirectory) =>
     ...['-o', `${BUILD_DIRECTORY}/engine-${sanitizer}`],
   ]);
 
-process.chdir(path.resolve(import.meta.dirname, '../..'));
+process.chdir(PROJECT_ROOT);
 requireTools();
 mkdirSync(BUILD_DIRECTORY, { recursive: true });
 const libvoskDirectory = path.dirname(ensureLibvosk());

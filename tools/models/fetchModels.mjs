@@ -1,13 +1,12 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { installModel } from './installModel.mjs';
 import { selectModelsToInstall } from './modelSelection.mjs';
 import { createProgressReporter } from './progressReporter.mjs';
+import { resolveProjectPath } from '../paths.mjs';
 
 const PUBLISHER_URL = 'https://alphacephei.com/vosk/models';
-const PROJECT_ROOT = path.resolve(import.meta.dirname, '../..');
-const MANIFEST_PATH = path.join(PROJECT_ROOT, 'src/constants/models.json');
+const MANIFEST_PATH = resolveProjectPath('src/constants/models.json');
 
 const USAGE = `Usage: npm run models -- [LANGUAGE...] [OPTIONS]
 
@@ -22,7 +21,7 @@ Downloads, verifies and unpacks the speech models that the app bundles.
 const OPTIONS = {
   large: { type: 'string', multiple: true, default: [] },
   from: { type: 'string', default: PUBLISHER_URL },
-  output: { type: 'string', default: path.join(PROJECT_ROOT, 'models') },
+  output: { type: 'string', default: resolveProjectPath('models') },
   help: { type: 'boolean', short: 'h' },
 };
 
