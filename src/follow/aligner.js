@@ -30,9 +30,10 @@ const LONG_MATCH = { evidence: 17, coverage: 4 };
 
 /**
  * A token at which a path can join the script. `offScriptScore` and `heardWordCount`
- * are the state's values at that moment.
+ * are the state's values at that moment. It must not refer to a SoundNode: nodes link forward,
+ * so a long-lived path would retain every node since its entry.
  *
- * @typedef {{ tokenIndex, firstNodes, score, offScriptScore, heardWordCount }} Entry
+ * @typedef {{ tokenIndex, score, offScriptScore, heardWordCount }} Entry
  */
 
 /** Returns the AlignmentState at `cursorToken` before any speech. */
@@ -77,13 +78,16 @@ export const createAligner = context => {
     tokenIndex + 1 >= parsedScript.tokens.count ||
     graph.getToken(tokenIndex + 1).isSentenceStart;
 
-  const createEntry = (state, tokenIndex, distance) => {
+  const createPathStart = (state, tokenIndex, distance) => {
     const { offScriptScore, heardWordCount, pendingSoundCount } = state;
     const { firstNodes, isSentenceStart } = graph.getToken(tokenIndex);
     const score =
       offScriptScore -
       getEntryCost(distance, isSentenceStart, pendingSoundCount);
-    return { tokenIndex, firstNodes, score, offScriptScore, heardWordCount };
+    return {
+      firstNodes,
+      entry: { tokenIndex, score, offScriptScore, heardWordCount },
+    };
   };
 
   const getOffScriptScore = (state, bestScore, cursorToken) => {
@@ -152,21 +156,21 @@ export const createAligner = context => {
   return (state, sounds, findDistantTokens) => {
     const windowTokens = searchWindow.listTokens(state.cursorToken);
     const lastWindowToken = windowTokens.at(-1)?.tokenIndex;
-    const entries = windowTokens.map(token =>
-      createEntry(state, token.tokenIndex, token.distance),
+    const pathStarts = windowTokens.map(token =>
+      createPathStart(state, token.tokenIndex, token.distance),
     );
-    const paths = extendPaths(state.paths, entries, sounds, state.bestScore);
+    const paths = extendPaths(state.paths, pathStarts, sounds, state.bestScore);
     const windowState = evaluatePaths(state, sounds, paths, lastWindowToken);
     if (windowState.isMatch) {
       return windowState;
     }
 
-    const distantEntries = findDistantTokens().map(tokenIndex =>
-      createEntry(state, tokenIndex, Infinity),
+    const distantStarts = findDistantTokens().map(tokenIndex =>
+      createPathStart(state, tokenIndex, Infinity),
     );
     const distantPaths = extendPaths(
       [],
-      distantEntries,
+      distantStarts,
       sounds,
       state.bestScore,
     );

@@ -34,7 +34,7 @@ const addPath = (paths, node, score, entry) => {
 /**
  * Creates a Viterbi beam search over `graph`. The returned function aligns the `sounds` of
  * one heard word, both by continuing `previousPaths` and by starting a path at each of
- * `entries`. It returns the paths that stay within the beam of `bestScore`.
+ * `pathStarts`. It returns the paths that stay within the beam of `bestScore`.
  */
 export const createBeamSearch = (graph, profile) => {
   const getSubstitutionScores = createSoundScorer(profile);
@@ -66,12 +66,12 @@ export const createBeamSearch = (graph, profile) => {
     return nextPaths;
   };
 
-  const startPaths = (paths, entries, sound) => {
+  const startPaths = (paths, pathStarts, sound) => {
     const matchScore = getMatchScore(sound);
     const substitutionScores = getSubstitutionScores(sound);
-    entries.forEach(entry => {
-      for (let index = 0; index < entry.firstNodes.length; index += 1) {
-        const node = entry.firstNodes[index];
+    pathStarts.forEach(({ firstNodes, entry }) => {
+      for (let index = 0; index < firstNodes.length; index += 1) {
+        const node = firstNodes[index];
         const gain =
           node.sound === sound
             ? matchScore
@@ -84,10 +84,10 @@ export const createBeamSearch = (graph, profile) => {
     });
   };
 
-  return (previousPaths, entries, sounds, bestScore) => {
+  return (previousPaths, pathStarts, sounds, bestScore) => {
     const minScore = bestScore - BEAM.belowBest;
     let paths = consumeSound(previousPaths, sounds.charCodeAt(0), minScore);
-    startPaths(paths, entries, sounds.charCodeAt(0));
+    startPaths(paths, pathStarts, sounds.charCodeAt(0));
     for (let index = 1; index < sounds.length; index += 1) {
       paths = consumeSound(paths, sounds.charCodeAt(index), minScore);
     }
