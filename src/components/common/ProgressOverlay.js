@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { createStylesHook } from '../../theme/createStylesHook.js';
 import { Toast } from './Toast.js';
 
 // A CSS animation runs off the JavaScript thread, so the indicator appears
@@ -12,15 +13,18 @@ const DELAYED_FADE_IN = {
 };
 
 /** Blocks touches during an operation, and shows `message` if it takes over 300 ms. */
-export const ProgressOverlay = ({ message }) => (
-  <Animated.View
-    testID="progress-overlay"
-    style={[StyleSheet.absoluteFill, styles.overlay, DELAYED_FADE_IN]}
-  >
-    <Toast message={message} isBusy />
-  </Animated.View>
-);
+export const ProgressOverlay = ({ message }) => {
+  const styles = useStyles();
+  return (
+    <Animated.View
+      testID="progress-overlay"
+      style={[StyleSheet.absoluteFill, styles.overlay, DELAYED_FADE_IN]}
+    >
+      <Toast message={message} isBusy />
+    </Animated.View>
+  );
+};
 
-const styles = StyleSheet.create({
-  overlay: { justifyContent: 'center' },
-});
+const useStyles = createStylesHook(palette => ({
+  overlay: { justifyContent: 'center', backgroundColor: palette.page },
+}));
